@@ -1,0 +1,39 @@
+// Date assertions cross the UK clock changes, so every worker runs in that time zone.
+process.env.TZ = 'Europe/London';
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const roots = ['<rootDir>/src', '<rootDir>/test'];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // The first screen test compiles the whole app: over 30 s on a cold two-core machine.
+  testTimeout: 240_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      roots,
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/lib/device/'],
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['babel-preset-expo'],
+            plugins: [['inline-import', { extensions: ['.sql'] }]],
+          },
+        ],
+      },
+      moduleNameMapper,
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      roots,
+      testMatch: ['**/*.test.tsx', '**/src/lib/device/**/*.test.ts'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper,
+    },
+  ],
+};

@@ -1,0 +1,80 @@
+export type ThemeName = 'dark' | 'daylight';
+
+export interface Palette {
+  page: string;
+  inset: string;
+  card: string;
+  /** Fill of secondary controls. */
+  raised: string;
+  divider: string;
+  border: string;
+  inputBorder: string;
+  /** Text, in descending emphasis. */
+  primary: string;
+  body: string;
+  muted: string;
+  faint: string;
+  /** Accent for text, icons and lines. */
+  accent: string;
+  /** Accent for solid fills, which carry `onAccent` text. */
+  accentFill: string;
+  onAccent: string;
+  /** Reserved for the flags Go, Check and NotSuitable, for Pass and Fail, and for delete. */
+  go: string;
+  check: string;
+  danger: string;
+}
+
+export const PALETTES: Record<ThemeName, Palette> = {
+  dark: {
+    page: '#09090b',
+    inset: '#0d0d10',
+    card: '#121215',
+    raised: '#18181b',
+    divider: '#202024',
+    border: '#2a2a2f',
+    inputBorder: '#7c7c86',
+    primary: '#f5f5f7',
+    body: '#d4d4d8',
+    muted: '#a1a1aa',
+    faint: '#888892',
+    accent: '#5cc8ff',
+    accentFill: '#5cc8ff',
+    onAccent: '#04202f',
+    go: '#4ade80',
+    check: '#fbbf24',
+    danger: '#f87171',
+  },
+  daylight: {
+    page: '#f4f4f5',
+    inset: '#fafafa',
+    card: '#ffffff',
+    raised: '#ffffff',
+    divider: '#dcdce0',
+    border: '#b4b4bc',
+    inputBorder: '#52525b',
+    primary: '#09090b',
+    body: '#27272a',
+    muted: '#3f3f46',
+    faint: '#4b4b53',
+    accent: '#03456b',
+    accentFill: '#5cc8ff',
+    onAccent: '#04202f',
+    go: '#094d24',
+    check: '#663700',
+    danger: '#861212',
+  },
+};
+
+/** One family per weight: Android and SVG text select no weight within a custom family. */
+export const FONT_FAMILIES = {
+  regular: 'Geist_400Regular',
+  medium: 'Geist_500Medium',
+  semibold: 'Geist_600SemiBold',
+  bold: 'Geist_700Bold',
+  mono: 'GeistMono_500Medium',
+} as const;
+
+export const RADII = { control: 8, card: 10, sheet: 28 } as const;
+
+export const MIN_TOUCH_TARGET = 48;
