@@ -4,7 +4,7 @@ import type { MethodId } from './catalogue-types';
 export const FLAGS = ['Go', 'Check', 'NotSuitable'] as const;
 export type Flag = (typeof FLAGS)[number];
 
-/** The output of one rule. `reason` is user-facing text. */
+/** The output of one rule. */
 export interface Finding {
   rule:
     | 'exclusion'
@@ -18,7 +18,10 @@ export interface Finding {
     | 'ground'
     | 'inspection';
   flag: Flag;
+  /** User-facing, one line, with no full stop. */
   reason: string;
+  /** User-facing sentence that says what to do; '' when `reason` already does. */
+  advice: string;
 }
 
 export interface Verdict {

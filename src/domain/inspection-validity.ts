@@ -1,0 +1,57 @@
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+
+import type { AccessMethod, EquipmentClass } from './catalogue-types';
+import { findLatestForMethod } from './method-records';
+import type { Inspection, JobConditions, JobRecord, Timestamp } from './record-types';
+
+const TOWER_VALIDITY_DAYS = 7;
+const SHIFT_HOURS = 12;
+
+/** Why answers given earlier no longer describe the equipment. */
+export type OutdatedReason = 'HeightChanged' | 'FiguresChanged' | 'Expired';
+
+export type InspectionState = 'Missing' | 'Failed' | 'FailNotSubmitted' | OutdatedReason | 'Passed';
+
+/** Days are calendar days in the phone's time zone, so the time of day survives a clock change. */
+export function calculateValidUntil(
+  equipmentClass: EquipmentClass,
+  startedAt: Timestamp,
+): Timestamp {
+  const validUntil =
+    equipmentClass === 'tower'
+      ? addDays(startedAt, TOWER_VALIDITY_DAYS)
+      : addHours(startedAt, SHIFT_HOURS);
+  return validUntil.getTime();
+}
+
+export function hasExpired(validUntil: Timestamp, now: Timestamp): boolean {
+  return now >= validUntil;
+}
+
+export function findOutdatedReason(
+  inspection: Pick<Inspection, 'height_m' | 'figuresRevisionId' | 'validUntil'>,
+  current: { method: AccessMethod; job: JobConditions; now: Timestamp },
+): OutdatedReason | null {
+  const { method, job, now } = current;
+  // A tower at another height is another build.
+  if (method.class === 'tower' && inspection.height_m !== job.height_m) return 'HeightChanged';
+  if (inspection.figuresRevisionId !== (method.figuresRevisionId ?? null)) return 'FiguresChanged';
+  return hasExpired(inspection.validUntil, now) ? 'Expired' : null;
+}
+
+/** The latest inspection of `method` counts. A Fail never becomes outdated. */
+export function getInspectionState(
+  record: JobRecord,
+  method: AccessMethod,
+  now: Timestamp,
+): InspectionState {
+  const inspection = findLatestForMethod(record.inspections, method.id);
+  if (inspection === null) return 'Missing';
+  if (inspection.result === 'Fail') return 'Failed';
+
+  const draft = findLatestForMethod(record.inspectionDrafts, method.id);
+  if (draft && Object.values(draft.values).includes('Fail')) return 'FailNotSubmitted';
+
+  return findOutdatedReason(inspection, { method, job: record.job, now }) ?? 'Passed';
+}

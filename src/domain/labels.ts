@@ -1,0 +1,37 @@
+import type { Duty, HazardType, TaskKind } from './catalogue-types';
+import type { AnswerValue } from './record-types';
+import type { Flag } from './verdict-types';
+
+export const FLAG_LABELS: Record<Flag, string> = {
+  Go: 'Go',
+  Check: 'Check',
+  NotSuitable: 'Not Suitable',
+};
+
+export const TASK_LABELS: Record<TaskKind, string> = {
+  Inspection: 'Inspection',
+  Installation: 'Installation',
+  PaintingFinishing: 'Painting/Finishing',
+  HeavyFixing: 'Heavy Fixing',
+};
+
+export const HAZARD_LABELS: Record<HazardType, string> = {
+  soft_ground: 'Soft ground',
+  overhead_lines: 'Overhead lines',
+  slope: 'Slope',
+  live_doorway: 'Live doorway',
+  confined_space: 'Confined space',
+  public_area: 'Public area',
+};
+
+export const ANSWER_LABELS: Record<AnswerValue, string> = { Pass: 'Pass', Fail: 'Fail', NA: 'N/A' };
+
+export const DUTY_DESCRIPTIONS: Record<Duty, string> = {
+  Light: 'One person with hand tools.',
+  Medium: 'Both hands busy, with power tools or some materials.',
+  Heavy: 'Two people, heavy materials or hard pushing and pulling.',
+};
+
+export const DISCLAIMER = 'A competent person must confirm the set-down.';
+
+export const TYPICAL_FIGURES_NOTICE = 'Typical figures. Check the plate on your equipment.';
