@@ -110,7 +110,26 @@ export interface SettingsStore {
   saveActiveJobId(jobId: string): Promise<void>;
 }
 
+export interface RecordImport {
+  /** Each replaces the stored job and all of its child records. */
+  records: JobRecord[];
+  equipmentRecords: EquipmentRecord[];
+  settings: Partial<Settings>;
+  /** Removed from the pending-deletion list, as are the file names of `records`. */
+  writtenFileNames: string[];
+}
+
+/** Bulk access for backup and restore, with the guarantees of `JobStore`. */
+export interface BulkStore {
+  listJobIds(): Promise<string[]>;
+  /** In the order of `jobIds`, without the ids that match no job. */
+  getJobs(jobIds: string[]): Promise<JobRecord[]>;
+  /** Rejects when the id of a child record belongs to another job. */
+  saveRecords(change: RecordImport): Promise<void>;
+}
+
 export interface Stores {
   jobStore: JobStore;
   settingsStore: SettingsStore;
+  bulkStore: BulkStore;
 }
