@@ -12,8 +12,8 @@ function formatWheels(radius: number, ...centresX: number[]): string {
 
 /** Path data on a 24 × 24 grid, to be stroked at 1.5 with round caps and joins, and no fill. */
 export const EQUIPMENT_ICON_PATHS: Record<MethodId, string> = {
-  step_ladder: 'M4 22L10 3H15L20 22M15 3L9.5 22M8.3 8.5H16.4M6.9 13H12.1M5.5 17.5H10.8',
-  leaning_ladder: 'M4 22L12 2M10 22L18 2M10.6 5.5H16.6M8.8 10H14.8M7 14.5H13M5.2 19H11.2M20.5 2V22',
+  step_ladder: 'M3.5 22L9.5 3H15L20.5 22M15 3L9 22M7.8 8.5H13.3M6.4 13H17.9M4.9 17.5H10.4',
+  leaning_ladder: 'M4 22L13 4M10.5 22L19.5 4M11.5 7H18M9.5 11H16M7.5 15H14M5.5 19H12M20 2V22',
   combination_ladder:
     'M4 22L12 2M9.5 22L17.5 2M10.6 5.5H16.1M8.8 10H14.3M7 14.5H12.5M5.4 18.5H10.9M14.3 10L20 22M2 22H11.5',
   hop_up: 'M3 11.5H21V14.5H3ZM6.5 14.5L4 22M17.5 14.5L20 22M5.2 18.5H18.8',

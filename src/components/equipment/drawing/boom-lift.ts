@@ -6,6 +6,7 @@ import { buildControlBox, buildGuardrails, buildSolid } from './common-parts';
 import type { Assembly, DrawingPart, Point } from './drawing-types';
 import {
   createBar,
+  createCircle,
   createLine,
   createPolygon,
   createRectangle,
@@ -20,7 +21,8 @@ const REFERENCE = {
   chassisTop_m: 1.3,
   wheelRadius_m: 0.54,
   axleOffset_m: 1.42,
-  boomThickness_m: 0.5,
+  boomThickness_m: 0.56,
+  pivotRadius_m: 0.32,
   pivot: [-1.7, 2.85],
   cylinderFoot: [0.3, 2.1],
   slewRing: [
@@ -46,7 +48,7 @@ const JIB = { length_m: 0.7, drop_m: 0.6, bracketHeight_m: 0.4 };
 const BOOM = {
   slidingSectionCount: 3,
   baseSectionRatio: 0.82,
-  taperPerSection: 0.2,
+  taperPerSection: 0.17,
   maxExtensionRatio: 3.5,
   minLengthToBaseRatio: 1.2,
   /** The boom luffs until its outreach is this fraction of its retracted length, then telescopes. */
@@ -128,6 +130,7 @@ export function buildBoomLift(method: AccessMethod, height_m: number): Assembly 
       buildSolid(
         createRectangle(scalePoint(REFERENCE.slewRing[0]), scalePoint(REFERENCE.slewRing[1])),
         createPolygon(...REFERENCE.turret.map(scalePoint)),
+        createCircle(pivot, REFERENCE.pivotRadius_m * verticalScale),
       ),
       { structure: [liftCylinder] },
       buildBoom(pivot, tip, baseSectionFraction, REFERENCE.boomThickness_m * verticalScale),

@@ -10,11 +10,11 @@ import {
 } from './shapes';
 
 export const GUARDRAIL_HEIGHT_M = 1;
-export const CASTOR_HEIGHT_M = 0.2;
 
 const MID_RAIL_HEIGHT_M = 0.55;
 const TOE_BOARD_HEIGHT_M = 0.15;
 const CASTOR_RADIUS_M = 0.075;
+const BRAKE_PEDAL_HEIGHT_M = 0.2;
 const RUNG_SPACING_M = 0.28;
 const HUB_TO_WHEEL_RATIO = 0.45;
 const CONTROL_BOX = { length_m: 0.22, height_m: 0.2, inset_m: 0.08 };
@@ -56,15 +56,22 @@ export function buildControlBox(right_m: number, deck_m: number): DrawingPart {
   return { solids: [box], details: [box] };
 }
 
-/** A castor under an upright at `x_m`, with its brake pedal pointing away from the origin. */
-export function buildCastor(x_m: number): DrawingPart {
+/** `pedalDirection` is the sign of x in which the brake pedal points. */
+function buildCastorLeg(x_m: number, top_m: number, pedalDirection: -1 | 1): DrawingPart {
   const wheel = createCircle([x_m, CASTOR_RADIUS_M], CASTOR_RADIUS_M);
   const diameter_m = 2 * CASTOR_RADIUS_M;
   return {
     solids: [wheel],
-    details: [createLine([x_m, diameter_m], [x_m + Math.sign(x_m) * diameter_m, CASTOR_HEIGHT_M])],
-    structure: [wheel, createLine([x_m, diameter_m], [x_m, CASTOR_HEIGHT_M])],
+    details: [
+      createLine([x_m, diameter_m], [x_m + pedalDirection * diameter_m, BRAKE_PEDAL_HEIGHT_M]),
+    ],
+    structure: [wheel, createLine([x_m, diameter_m], [x_m, top_m])],
   };
+}
+
+/** Two uprights on braked castors, from the ground to `top_m`. */
+export function buildCastorLegs(left_m: number, right_m: number, top_m: number): DrawingPart[] {
+  return [buildCastorLeg(left_m, top_m, -1), buildCastorLeg(right_m, top_m, 1)];
 }
 
 export function buildWheel(x_m: number, radius_m: number): DrawingPart {

@@ -1,7 +1,7 @@
 import type { AccessMethod } from '@/domain/catalogue-types';
 import { calculatePlatformHeight } from '@/domain/geometry';
 
-import { buildCastor, buildGuardrails, buildSolid, CASTOR_HEIGHT_M } from './common-parts';
+import { buildCastorLegs, buildGuardrails, buildSolid } from './common-parts';
 import type { Assembly, DrawingPart, Point } from './drawing-types';
 import {
   createCircle,
@@ -13,23 +13,15 @@ import {
   translatePoint,
 } from './shapes';
 
-const PODIUM = { lowestPlatform_m: 0.45, cageToBaseRatio: 0.48 };
+const BOTTOM_RAIL_M = 0.26;
+const PODIUM = { lowestPlatform_m: 0.5, cageToBaseRatio: 0.48 };
 const HANDRAIL_HEIGHT_M = 0.55;
-const TREAD = { spacing_m: 0.24, thickness_m: 0.04, depthToRunRatio: 0.3 };
+const TREAD = { spacing_m: 0.2, thickness_m: 0.04, depthToRunRatio: 0.3 };
 const LOW_PLATFORM = {
   lowestPlatform_m: 0.5,
-  bottomRail_m: 0.26,
   frameHeight_m: 0.5,
   hingeRadius_m: 0.04,
 };
-
-/** Two uprights on castors, from the ground to `deck_m`. */
-function buildLegs(left_m: number, right_m: number, deck_m: number): DrawingPart[] {
-  return [left_m, right_m].flatMap((x_m) => [
-    buildCastor(x_m),
-    { structure: [createLine([x_m, CASTOR_HEIGHT_M], [x_m, deck_m])] },
-  ]);
-}
 
 /** A flight of treads from `foot` to `landing`, with a handrail that meets the mid rail. */
 function buildStairs(foot: Point, landing: Point): DrawingPart {
@@ -39,7 +31,10 @@ function buildStairs(foot: Point, landing: Point): DrawingPart {
     .slice(1)
     .map(([fraction]) => {
       const [x_m, y_m] = interpolatePoint(foot, landing, fraction);
-      return createRectangle([x_m, y_m - TREAD.thickness_m], [x_m + treadDepth_m, y_m]);
+      return createRectangle(
+        [x_m, y_m - TREAD.thickness_m],
+        [Math.min(x_m + treadDepth_m, landing[0]), y_m],
+      );
     });
   const firstTread = interpolatePoint(foot, landing, 1 / riserCount);
   const handrail = createLine(
@@ -60,16 +55,16 @@ export function buildPodiumStep(method: AccessMethod, height_m: number): Assembl
   const platformHeight_m = Math.max(PODIUM.lowestPlatform_m, calculatePlatformHeight(height_m));
   const right_m = method.footprint_m.d / 2;
   const cageLeft_m = right_m - method.footprint_m.d * PODIUM.cageToBaseRatio;
-  const frameBottomLeft: Point = [cageLeft_m, CASTOR_HEIGHT_M];
+  const frameBottomLeft: Point = [cageLeft_m, BOTTOM_RAIL_M];
   const frameTopRight: Point = [right_m, platformHeight_m];
   return {
     platformHeight_m,
     parts: [
       buildStairs([-right_m, 0], [cageLeft_m, platformHeight_m]),
-      ...buildLegs(cageLeft_m, right_m, platformHeight_m),
+      ...buildCastorLegs(cageLeft_m, right_m, platformHeight_m),
       {
         envelopes: [createRectangle(frameBottomLeft, frameTopRight)],
-        details: [createLine([right_m, CASTOR_HEIGHT_M], frameBottomLeft, frameTopRight)],
+        details: [createLine([right_m, BOTTOM_RAIL_M], frameBottomLeft, frameTopRight)],
       },
       buildGuardrails(cageLeft_m, right_m, platformHeight_m),
     ],
@@ -78,23 +73,24 @@ export function buildPodiumStep(method: AccessMethod, height_m: number): Assembl
 
 /** A full-length deck on a base frame that folds about a central hinge. */
 export function buildLowLevelPlatform(method: AccessMethod, height_m: number): Assembly {
-  const { lowestPlatform_m, bottomRail_m, frameHeight_m, hingeRadius_m } = LOW_PLATFORM;
+  const { lowestPlatform_m, frameHeight_m, hingeRadius_m } = LOW_PLATFORM;
   const platformHeight_m = Math.max(lowestPlatform_m, calculatePlatformHeight(height_m));
   const halfBase_m = method.footprint_m.d / 2;
-  const topRail_m = Math.min(platformHeight_m, bottomRail_m + frameHeight_m);
-  const lowerHinge: Point = [0, bottomRail_m];
+  const topRail_m = Math.min(platformHeight_m, BOTTOM_RAIL_M + frameHeight_m);
+  const lowerHinge: Point = [0, BOTTOM_RAIL_M];
   const upperHinge: Point = [0, topRail_m];
   return {
     platformHeight_m,
     parts: [
-      ...buildLegs(-halfBase_m, halfBase_m, platformHeight_m),
+      ...buildCastorLegs(-halfBase_m, halfBase_m, platformHeight_m),
       {
-        envelopes: [createRectangle([-halfBase_m, bottomRail_m], [halfBase_m, platformHeight_m])],
+        envelopes: [createRectangle([-halfBase_m, BOTTOM_RAIL_M], [halfBase_m, platformHeight_m])],
         details: [
           createLine(lowerHinge, upperHinge),
+          createLine([-halfBase_m, topRail_m], [halfBase_m, platformHeight_m]),
           createLine([-halfBase_m, topRail_m], lowerHinge, [halfBase_m, topRail_m]),
         ],
-        structure: [createRectangle([-halfBase_m, bottomRail_m], [halfBase_m, topRail_m])],
+        structure: [createRectangle([-halfBase_m, BOTTOM_RAIL_M], [halfBase_m, topRail_m])],
       },
       buildSolid(createCircle(lowerHinge, hingeRadius_m), createCircle(upperHinge, hingeRadius_m)),
       buildGuardrails(-halfBase_m, halfBase_m, platformHeight_m),

@@ -3,8 +3,8 @@ import { calculatePlatformHeight } from '@/domain/geometry';
 
 import { buildChassis } from './chassis';
 import { buildControlBox, buildGuardrails, buildSolid } from './common-parts';
-import type { Assembly, DrawingPart, Point } from './drawing-types';
-import { createBar, createLine, createRectangle, divideRange } from './shapes';
+import type { Assembly, DrawingPart } from './drawing-types';
+import { createLine, createRectangle, divideRange } from './shapes';
 
 interface ScissorModel {
   chassisTop_m: number;
@@ -38,8 +38,7 @@ const ROUGH_TERRAIN: ScissorModel = {
   hasTreadedTyres: true,
 };
 
-const MAX_ARM_ANGLE_RAD = Math.PI / 3;
-const ARM_THICKNESS_M = 0.11;
+const MAX_ARM_ANGLE_RAD = (55 * Math.PI) / 180;
 const MAX_WHEEL_TO_BASE_RATIO = 0.12;
 const JACK = { width_m: 0.14, protrusion_m: 0.3, footHeight_m: 0.05 };
 
@@ -49,19 +48,14 @@ function buildStack(
   stageCount: number,
   bottom_m: number,
   top_m: number,
-): DrawingPart[] {
+): DrawingPart {
   const stageHeight_m = (top_m - bottom_m) / stageCount;
   const halfSpan_m = Math.sqrt(armLength_m ** 2 - stageHeight_m ** 2) / 2;
-  return divideRange(bottom_m, top_m, stageCount).flatMap(([stageBottom_m, stageTop_m]) =>
-    [-halfSpan_m, halfSpan_m].map((x_m) => {
-      const start: Point = [x_m, stageBottom_m];
-      const end: Point = [-x_m, stageTop_m];
-      return {
-        solids: [createBar(start, end, ARM_THICKNESS_M)],
-        structure: [createLine(start, end)],
-      };
-    }),
-  );
+  const arms = divideRange(bottom_m, top_m, stageCount).flatMap(([stageBottom_m, stageTop_m]) => [
+    createLine([-halfSpan_m, stageBottom_m], [halfSpan_m, stageTop_m]),
+    createLine([halfSpan_m, stageBottom_m], [-halfSpan_m, stageTop_m]),
+  ]);
+  return { structure: arms };
 }
 
 /** A lowered levelling jack just inside the chassis end at `endX_m`, which is signed. */
@@ -101,7 +95,7 @@ function buildScissorLift(method: AccessMethod, height_m: number, model: Scissor
         axleOffset_m: length_m * model.axleToBaseRatio,
         hasTreadedTyres: model.hasTreadedTyres,
       }),
-      ...buildStack(armLength_m, stageCount, model.chassisTop_m, platformHeight_m),
+      buildStack(armLength_m, stageCount, model.chassisTop_m, platformHeight_m),
       buildGuardrails(-halfDeck_m, halfDeck_m, platformHeight_m, model.guardrailBayCount),
       buildControlBox(halfDeck_m, platformHeight_m),
     ],

@@ -13,9 +13,9 @@ import {
 } from './shapes';
 
 const STEP_LADDER = {
-  lowestPlatform_m: 0.7,
+  lowestPlatform_m: 0.8,
   handrailHeight_m: 0.6,
-  treadSpacing_m: 0.24,
+  treadSpacing_m: 0.225,
   treadThickness_m: 0.04,
   widthToBaseRatio: 0.22,
   stayToPlatformRatio: 0.5,

@@ -1,7 +1,7 @@
 import type { AccessMethod } from '@/domain/catalogue-types';
 import { calculatePlatformHeight } from '@/domain/geometry';
 
-import { buildCastor, buildGuardrails, buildLadderSection, CASTOR_HEIGHT_M } from './common-parts';
+import { buildCastorLegs, buildGuardrails, buildLadderSection } from './common-parts';
 import type { Assembly, DrawingPart, Point, Shape } from './drawing-types';
 import {
   createLine,
@@ -83,11 +83,9 @@ function buildTower(method: AccessMethod, height_m: number, bracing: Bracing): A
   return {
     platformHeight_m,
     parts: [
-      ...[-halfBase_m, halfBase_m].flatMap((x_m) => [
-        buildCastor(x_m),
-        { structure: [createLine([x_m, CASTOR_HEIGHT_M], [x_m, BOTTOM_RAIL_M])] },
-        buildStabiliser(x_m, platformHeight_m),
-      ]),
+      ...buildCastorLegs(-halfBase_m, halfBase_m, BOTTOM_RAIL_M),
+      buildStabiliser(-halfBase_m, platformHeight_m),
+      buildStabiliser(halfBase_m, platformHeight_m),
       ...buildFrames(halfBase_m, platformHeight_m, bracing),
       buildEndLadder(method.footprint_m.d, platformHeight_m),
       buildGuardrails(-halfBase_m, halfBase_m, platformHeight_m),

@@ -1,12 +1,7 @@
 import { formatMetres } from '@/domain/format';
 
 import type { Projection } from '@/components/equipment/drawing/drawing-types';
-import { createCaption, createValue, measureLabelWidth, type Label } from './labels';
-
-interface Annotation {
-  path: string;
-  labels: Label[];
-}
+import { createCaption, createValue, measureLabelWidth, type Annotation } from './labels';
 
 const BASE_DIMENSION = { lineOffset: 10, tickHalfLength: 4, baselineOffset: 28, wordGap: 6 };
 const PITCH = { arcToStandoffRatio: 0.42, labelGap: 3 };

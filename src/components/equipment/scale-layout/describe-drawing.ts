@@ -1,5 +1,5 @@
 import type { AccessMethod } from '@/domain/catalogue-types';
-import { formatMetres } from '@/domain/format';
+import { formatExactMetres, formatMetres } from '@/domain/format';
 
 import type { EquipmentDrawing } from '@/components/equipment/drawing/drawing-types';
 
@@ -10,9 +10,9 @@ export function describeDrawing(
   jobHeight_m: number,
 ): string {
   const { workingHeight_m, platformHeight_m, baseLength_m } = drawing;
-  const dimensions = [`working height ${formatMetres(workingHeight_m)}`];
+  const dimensions = [`working height ${formatExactMetres(workingHeight_m)}`];
   if (platformHeight_m !== null)
-    dimensions.push(`platform height ${formatMetres(platformHeight_m)}`);
+    dimensions.push(`platform height ${formatExactMetres(platformHeight_m)}`);
   const baseName = method.standoffRatio === null ? 'base length' : 'standoff';
   dimensions.push(`${baseName} ${formatMetres(baseLength_m)}`);
   if (method.pitch_deg !== null) dimensions.push(`pitch ${method.pitch_deg}°`);
@@ -20,5 +20,5 @@ export function describeDrawing(
   const summary = `Scale drawing of ${method.name}: ${dimensions.join(', ')}.`;
   if (jobHeight_m === workingHeight_m) return summary;
   const relation = jobHeight_m > workingHeight_m ? 'above its highest' : 'below its lowest';
-  return `${summary} The job, at ${formatMetres(jobHeight_m)}, is ${relation} working height.`;
+  return `${summary} The job, at ${formatExactMetres(jobHeight_m)}, is ${relation} working height.`;
 }

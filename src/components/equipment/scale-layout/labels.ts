@@ -18,6 +18,12 @@ export interface Label extends LabelContent {
   y: number;
 }
 
+/** Dimension lines, as SVG path data in pixels, and their labels. */
+export interface Annotation {
+  path: string;
+  labels: Label[];
+}
+
 export function createValue(text: string): LabelContent {
   return { text, fontSize: VALUE_FONT_SIZE, colorToken: 'accent' };
 }

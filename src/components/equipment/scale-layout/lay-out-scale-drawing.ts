@@ -33,9 +33,11 @@ interface ScaleLayout {
   labels: Label[];
 }
 
-const MARGIN = { side: 10, top: 18, topWithJobMarker: 40, bottom: 36 };
+const MARGIN = { side: 8, top: 18, topWithJobMarker: 40, bottom: 36 };
 /** Space between the person, the equipment and the height axis. */
 const COLUMN_GAP = { min: 8, max: 28 };
+/** Leaves room for the person's label above the lowest equipment. */
+const MIN_SCENE_HEIGHT_M = 2.2;
 const WALL_WIDTH = 12;
 const PERSON_LABEL = createCaption(formatMetres(PERSON_HEIGHT_M));
 const PERSON_LABEL_WIDTH = measureLabelWidth(PERSON_LABEL);
@@ -67,7 +69,7 @@ export function layOutScaleDrawing({
   const marginTop = jobHeight_m > workingHeight_m ? MARGIN.topWithJobMarker : MARGIN.top;
 
   const equipmentWidth_m = bounds.right_m - bounds.left_m;
-  const sceneHeight_m = Math.max(bounds.top_m, workingHeight_m, PERSON_HEIGHT_M);
+  const sceneHeight_m = Math.max(bounds.top_m, workingHeight_m, MIN_SCENE_HEIGHT_M);
   const availableWidth = width - 2 * (MARGIN.side + COLUMN_GAP.min) - wallWidth - axisWidth;
   const availableHeight = height - marginTop - MARGIN.bottom;
   // The lower bound covers a canvas that has not been measured yet.
