@@ -1,5 +1,5 @@
 /** Keeps a statement far below SQLite's limit of 32,766 parameters, and a batch brief. */
-export const BATCH_SIZE = 100;
+const BATCH_SIZE = 100;
 
 export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   const batches: Item[][] = [];

@@ -16,7 +16,7 @@ import type { Stores } from './store-types';
 type Operation<Args extends unknown[], Result> = (database: SqlDatabase, ...args: Args) => Result;
 type StoreCall<Args extends unknown[], Result> = (...args: Args) => Promise<Result>;
 
-/** Rejects, with `database` unchanged, when it cannot be migrated or its schema is newer. */
+/** Rejects, with no record changed, when `database` cannot be migrated or its schema is newer. */
 export async function openSqlStores(database: SqlDatabase): Promise<Stores> {
   await migrateDatabase(database);
 

@@ -1,0 +1,12 @@
+import { buildJob } from '../support/builders';
+import { createMemoryStores } from './memory-stores';
+
+it('rejects only the first write after failNextWrite', async () => {
+  const stores = createMemoryStores();
+  stores.failNextWrite();
+
+  await expect(stores.jobStore.saveJob(buildJob({ id: 'first' }))).rejects.toThrow();
+  await stores.jobStore.saveJob(buildJob({ id: 'second' }));
+
+  expect(await stores.bulkStore.listJobIds()).toEqual(['second']);
+});
