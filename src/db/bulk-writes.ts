@@ -1,9 +1,8 @@
-import { eq } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Job, JobRecord } from '@/domain/record-types';
 
-import { splitIntoBatches } from './batches';
 import { listRecordFileNames } from './file-references';
 import { createJobListing } from './job-listing';
 import { replaceFileReferences } from './pending-deletions';
@@ -25,14 +24,24 @@ import { upsertRow } from './upsert-row';
 
 const CHILD_TABLES = [groundChecks, inspections, inspectionDrafts, photos, tags, jobListings];
 
+/** Prepares one statement, since building the SQL for every row would dominate a large restore. */
 function insertRows<Table extends SQLiteTable>(
   database: SqlDatabase,
   table: Table,
   records: JobRecord[],
   getRows: (record: JobRecord) => Table['$inferInsert'][],
 ): void {
-  for (const batch of splitIntoBatches(records.flatMap(getRows))) {
-    database.insert(table).values(batch).run();
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  // Wrapped in sql`` to skip Drizzle's encoder, which would store a null JSON value as 'null'.
+  const placeholders = columns.map(([key]) => [key, sql`${sql.placeholder(key)}`]);
+  const statement = database.insert(table).values(Object.fromEntries(placeholders)).prepare();
+
+  for (const row of records.flatMap<Record<string, unknown>>(getRows)) {
+    const values = columns.map(([key, column]) => [
+      key,
+      row[key] === null ? null : column.mapToDriverValue(row[key]),
+    ]);
+    statement.run(Object.fromEntries(values));
   }
 }
 
