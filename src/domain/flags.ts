@@ -1,4 +1,4 @@
-import { FLAGS, type Finding, type Flag } from './verdict-types';
+import { FLAGS, type Finding, type Flag, type Verdict } from './verdict-types';
 
 /** Sort comparator: Go, then Check, then NotSuitable. */
 export function compareFlags(left: Flag, right: Flag): number {
@@ -10,4 +10,9 @@ export function collectFindings(ruleResults: (Finding | null)[]): Finding[] {
   return ruleResults
     .filter((finding) => finding !== null)
     .sort((left, right) => compareFlags(right.flag, left.flag));
+}
+
+/** The findings that the user must still deal with. */
+export function listOpenFindings(verdict: Verdict): Finding[] {
+  return verdict.findings.filter(({ flag }) => flag !== 'Go');
 }

@@ -23,6 +23,10 @@ export function formatMass(mass_kg: number): string {
   return `${formatNumber(mass_kg)} kg`;
 }
 
+export function formatTonnes(load_t: number): string {
+  return `${formatDecimal(load_t, 2)} t`;
+}
+
 export function formatPressure(pressure_tm2: number): string {
   return `${formatDecimal(pressure_tm2, 1)} t/m²`;
 }

@@ -16,6 +16,14 @@ export function getHeightLimit(method: AccessMethod, isIndoors: boolean): number
   return isIndoors ? method.maxHeight_m : (method.maxOutdoorHeight_m ?? method.maxHeight_m);
 }
 
+/** `method` with `maxHeight_m` lowered to the limit in force, so that nothing is drawn above it. */
+export function applyHeightLimit(method: AccessMethod, isIndoors: boolean): AccessMethod {
+  return {
+    ...method,
+    maxHeight_m: Math.max(method.minHeight_m, getHeightLimit(method, isIndoors)),
+  };
+}
+
 /** Distance from the wall to a leaning ladder's feet; null for free-standing equipment. */
 export function calculateStandoff(method: AccessMethod, height_m: number): number | null {
   return method.standoffRatio === null ? null : height_m * method.standoffRatio;

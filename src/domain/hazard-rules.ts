@@ -11,6 +11,7 @@ const EXCLUSION_ADVICE: Record<HazardType, string> = {
   slope: 'It cannot be levelled, so it needs flat ground.',
   live_doorway: 'Lock the door, or use something that a door cannot knock over.',
   confined_space: 'It needs more room. Use something smaller.',
+  public_area: 'It cannot be kept clear of passers-by.',
 };
 
 /** `soft_ground` has no precaution: it lowers `allowable_tm2` instead. */
@@ -27,13 +28,17 @@ function listActiveHazards(job: JobConditions): HazardType[] {
   return job.hazards.filter((hazard) => !(hazard === 'live_doorway' && job.isDoorLocked));
 }
 
+export function formatExclusion(hazard: HazardType): string {
+  return `excluded: ${HAZARD_LABELS[hazard].toLowerCase()}`;
+}
+
 function checkExclusion(method: AccessMethod, hazard: HazardType): Finding | null {
   if (!method.excludedBy.includes(hazard)) return null;
   if (hazard === 'slope' && method.hasAdjusters) return null;
   return {
     rule: 'exclusion',
     flag: 'NotSuitable',
-    reason: `excluded: ${HAZARD_LABELS[hazard].toLowerCase()}`,
+    reason: formatExclusion(hazard),
     advice: EXCLUSION_ADVICE[hazard],
   };
 }

@@ -52,10 +52,13 @@ export function refreshInspectionDraft(
   draft: InspectionDraft,
   subject: InspectionSubject,
 ): InspectionDraft {
+  const { figuresRevisionId = null, ownEquipment } = subject.method;
+  const isSameEquipment = draft.figuresRevisionId === figuresRevisionId;
   const current = {
     ...draft,
     height_m: subject.job.height_m,
-    figuresRevisionId: subject.method.figuresRevisionId ?? null,
+    figuresRevisionId,
+    equipmentId: isSameEquipment ? draft.equipmentId : (ownEquipment?.equipmentId ?? ''),
   };
   if (findDraftOutdatedReason(draft, subject) === null) return current;
   const failedEntries = Object.entries(draft.values).filter(([, value]) => value === 'Fail');

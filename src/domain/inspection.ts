@@ -66,7 +66,8 @@ export function completeInspection(
     actionTaken: '',
     furtherAction: '',
     startedAt,
-    completedAt: now,
+    // `job.updatedAt` keeps inspections in order when the phone's clock has been set back.
+    completedAt: Math.max(now, job.updatedAt),
     validUntil: calculateValidUntil(method.class, startedAt),
   };
 }

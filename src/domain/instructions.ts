@@ -1,16 +1,15 @@
 import { clampToRange } from './arithmetic';
 import type { AccessMethod } from './catalogue-types';
 import { formatMass, formatMetres } from './format';
-import { calculatePlatformHeight, calculateStandoff, getHeightLimit } from './geometry';
+import { applyHeightLimit, calculatePlatformHeight, calculateStandoff } from './geometry';
 import type { JobConditions } from './record-types';
 
 /** The job's height, limited so that no figure describes a set-up beyond the method's range. */
 export function getSetUpHeight(method: AccessMethod, job: JobConditions): number {
-  const heightLimit_m = getHeightLimit(method, job.isIndoors);
   return clampToRange(job.height_m, {
     // A ladder's standoff follows the job's height however low it is.
     min: method.standoffRatio === null ? method.minHeight_m : 0,
-    max: Math.max(heightLimit_m, method.minHeight_m),
+    max: applyHeightLimit(method, job.isIndoors).maxHeight_m,
   });
 }
 

@@ -1,11 +1,14 @@
 import type { Duty, HazardType, TaskKind } from './catalogue-types';
 import type { AnswerValue } from './record-types';
-import type { Flag } from './verdict-types';
+import type { DisplayState } from './verdict-types';
 
-export const FLAG_LABELS: Record<Flag, string> = {
+export const FLAG_LABELS: Record<DisplayState, string> = {
   Go: 'Go',
   Check: 'Check',
   NotSuitable: 'Not Suitable',
+  DoNotUse: 'Do not use',
+  Expired: 'Expired',
+  Superseded: 'Superseded',
 };
 
 export const TASK_LABELS: Record<TaskKind, string> = {
@@ -35,3 +38,11 @@ export const DUTY_DESCRIPTIONS: Record<Duty, string> = {
 export const DISCLAIMER = 'A competent person must confirm the set-down.';
 
 export const TYPICAL_FIGURES_NOTICE = 'Typical figures. Check the plate on your equipment.';
+
+export function getLocationLabel(isIndoors: boolean): string {
+  return isIndoors ? 'Indoors' : 'Outdoors';
+}
+
+export function getDurationLabel(isLongDuration: boolean): string {
+  return isLongDuration ? 'Over 30 min' : 'Up to 30 min';
+}

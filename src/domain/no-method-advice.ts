@@ -1,4 +1,6 @@
 import { formatMetres } from './format';
+import { formatExclusion } from './hazard-rules';
+import { HAZARD_LABELS } from './labels';
 import type { JobConditions } from './record-types';
 import type { Finding, Verdict } from './verdict-types';
 
@@ -21,6 +23,13 @@ function findMostFrequent(rules: Rule[]): { rule: Rule; count: number } | undefi
   return rules
     .map((rule) => ({ rule, count: rules.filter((other) => other === rule).length }))
     .sort((left, right) => right.count - left.count)[0];
+}
+
+function formatExcludingHazards(job: JobConditions, verdicts: Verdict[]): string {
+  return job.hazards
+    .filter((hazard) => verdicts.some(({ reasons }) => reasons.includes(formatExclusion(hazard))))
+    .map((hazard) => HAZARD_LABELS[hazard].toLowerCase())
+    .join(', ');
 }
 
 /** `remedy` is null where nothing on site can remove the blocker. */
@@ -57,9 +66,11 @@ export function getNoMethodAdvice(job: JobConditions, verdicts: Verdict[]): NoMe
     .find((candidate) => candidate !== null);
 
   const { name } = describeBlocker(mainBlocker.rule, job);
+  const detail =
+    mainBlocker.rule === 'exclusion' ? ` (${formatExcludingHazards(job, verdicts)})` : '';
   const share = mainBlocker.count === verdicts.length ? 'all' : `${mainBlocker.count} of the`;
   return {
-    cause: `${name} rules out ${share} ${verdicts.length} methods.`,
+    cause: `${name}${detail} rules out ${share} ${verdicts.length} methods.`,
     remedy: remedy ? `${remedy}, or ${SPECIALIST_ADVICE}` : `Stop and ${SPECIALIST_ADVICE}`,
   };
 }

@@ -13,6 +13,8 @@ const UNITS: Record<Unit, { name: string; spellings: RegExp; example: string }> 
 };
 
 const MAX_INPUT_LENGTH = 24;
+/** Only these are normalised: NFKC of the whole text would read "300²" as 3002. */
+const FULL_WIDTH_FORMS = /[\uFF01-\uFF5E]+/g;
 const NUMBER_THEN_UNIT = /^(-?[\d.,'’ ]+?) ?([a-z]*)$/;
 const EXPONENT_NOTATION = /\de[+-]?\d/;
 /** "1,200", "1 200", "1.200" or "1'200", with an optional fraction. */
@@ -27,7 +29,11 @@ function removeThousandsSeparators(digits: string): string {
 /** Accepts either decimal separator, surrounding whitespace and a trailing `unit`. */
 export function parseQuantity(text: string, unit: Unit): ParseResult<number> {
   const { name, spellings, example } = UNITS[unit];
-  const cleaned = text.normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
+  const cleaned = text
+    .replace(FULL_WIDTH_FORMS, (forms) => forms.normalize('NFKC'))
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
   if (cleaned === '') return { ok: false, message: `Enter a figure in ${name}, like ${example}.` };
   if (cleaned.length > MAX_INPUT_LENGTH) return { ok: false, message: 'That figure is too long.' };
   if (EXPONENT_NOTATION.test(cleaned)) {

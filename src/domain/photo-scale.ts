@@ -25,7 +25,7 @@ export const OVERLAY_SCALE_RANGE: Range = { min: 0.9, max: 1.1 };
  */
 const MIN_REFERENCE_FRACTION = 0.1;
 
-function measureLine({ start, end }: ReferenceLine): number {
+export function measureLine({ start, end }: ReferenceLine): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 

@@ -6,6 +6,7 @@ export type RuleErrorCode =
   | 'MethodNotSuitable'
   | 'InspectionIncomplete'
   | 'InspectionOutdated'
+  | 'PhotoNotMissing'
   | 'PhotoLimitReached';
 
 /** A change that a rule refuses. Screens show the text for `code`, never `message`. */

@@ -4,7 +4,13 @@ import { listHazardNames, listSiteWarnings } from './hazard-rules';
 import { TASK_LABELS } from './labels';
 import { findLatestForMethod } from './method-records';
 import { assessJobGround, evaluateMethod, rankMethods } from './ranking';
-import type { AccessTag, JobRecord, RankedAlternative, SetDownSummary } from './record-types';
+import type {
+  AccessTag,
+  JobConditions,
+  JobRecord,
+  RankedAlternative,
+  SetDownSummary,
+} from './record-types';
 
 function listReminders(method: AccessMethod): string[] {
   const groundReminder = 'Recheck the ground after moving.';
@@ -27,6 +33,17 @@ function listHigherRankedMethods(
   }));
 }
 
+export function describeJob(
+  job: JobConditions,
+): Pick<SetDownSummary, 'dutyName' | 'taskName' | 'surfaceName' | 'hazardNames'> {
+  return {
+    dutyName: job.duty,
+    taskName: TASK_LABELS[job.taskKind],
+    surfaceName: getSurface(job.surfaceId).name,
+    hazardNames: listHazardNames(job),
+  };
+}
+
 /** Evaluates `methodId` under the current rules and figures. */
 export function summariseSetDown(
   record: JobRecord,
@@ -39,10 +56,7 @@ export function summariseSetDown(
     method,
     verdict: evaluateMethod(method, record),
     higherRankedMethods: listHigherRankedMethods(record, methodId, methods),
-    dutyName: job.duty,
-    taskName: TASK_LABELS[job.taskKind],
-    surfaceName: getSurface(job.surfaceId).name,
-    hazardNames: listHazardNames(job),
+    ...describeJob(job),
     ground: assessJobGround(method, record),
     inspection: findLatestForMethod(record.inspections, methodId),
     warnings: listSiteWarnings(job),

@@ -4,6 +4,9 @@ import type { MethodId } from './catalogue-types';
 export const FLAGS = ['Go', 'Check', 'NotSuitable'] as const;
 export type Flag = (typeof FLAGS)[number];
 
+/** What a list row, card or report says of a job: its flag, unless something overrides it. */
+export type DisplayState = Flag | 'DoNotUse' | 'Expired' | 'Superseded';
+
 /** The output of one rule. */
 export interface Finding {
   rule:

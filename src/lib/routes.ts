@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { MethodId } from '@/domain/catalogue-types';
 
-interface JobMethodParams {
+export interface JobMethodParams {
   jobId: string;
   methodId: MethodId;
 }
@@ -37,9 +37,8 @@ export function getInspectionRoute(params: JobMethodParams): Href {
   return { pathname: '/inspection', params: { ...params } };
 }
 
-/** The result of the latest inspection of `methodId`. */
-export function getInspectionResultRoute(params: JobMethodParams): Href {
-  return { pathname: '/inspection-result', params: { ...params } };
+export function getInspectionResultRoute(params: { jobId: string; inspectionId: string }): Href {
+  return { pathname: '/inspection-result', params };
 }
 
 export function getWorkfaceRoute(params: JobMethodParams & { replacedPhotoId?: string }): Href {

@@ -4,6 +4,8 @@ import type { View } from 'react-native';
 import type { Stores } from '@/db/store-types';
 import type { Timestamp } from '@/domain/record-types';
 
+import type { BackupFilesService } from './backup-files';
+
 /** 'blocked': denied, and only the system settings can grant it. */
 export type PermissionResult = 'granted' | 'denied' | 'blocked';
 
@@ -113,6 +115,7 @@ export interface AppServices {
   images: ImageService;
   viewCapture: ViewCaptureService;
   files: FileService;
+  backupFiles: BackupFilesService;
   photoLibrary: PhotoLibraryService;
   sharing: SharingService;
   printing: PrintingService;

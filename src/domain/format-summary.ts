@@ -1,0 +1,22 @@
+import type { AccessMethod } from './catalogue-types';
+import { formatMass, joinParts } from './format';
+import type { InspectionAnswer, Inspector } from './record-types';
+
+export function formatLimits({ maxLoad_kg, maxWindSpeed_mps }: AccessMethod): string {
+  return joinParts([
+    formatMass(maxLoad_kg),
+    maxWindSpeed_mps !== null && `wind ${maxWindSpeed_mps} m/s`,
+  ]);
+}
+
+export function formatHazards(hazardNames: string[]): string {
+  return hazardNames.join(', ') || 'None flagged';
+}
+
+export function formatInspector({ name, position, company }: Inspector): string {
+  return [name, position, company].filter(Boolean).join(', ');
+}
+
+export function formatFailedAnswer({ text, note }: InspectionAnswer): string {
+  return `Failed: “${text}”. ${note}`.trim();
+}
