@@ -78,3 +78,29 @@ export const FONT_FAMILIES = {
 export const RADII = { control: 8, card: 10, sheet: 28 } as const;
 
 export const MIN_TOUCH_TARGET = 48;
+
+/** Limit of the system font scale for single-line controls and large type. Body text has none. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
+
+export const MOTION_DURATION_MS = 200;
+
+export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.65)';
+
+export interface BannerColors {
+  fill: string;
+  text: string;
+}
+
+const DANGER_BANNER = { fill: '#a31515', text: '#ffffff' };
+const NEUTRAL_BANNER = { fill: '#4b4b53', text: '#ffffff' };
+
+/** The solid header of a tag card or report, which is the same in both themes and in print. */
+export const BANNER_COLORS = {
+  Go: { fill: '#11632f', text: '#ffffff' },
+  Check: { fill: '#fbbf24', text: '#1f1400' },
+  NotSuitable: DANGER_BANNER,
+  DoNotUse: DANGER_BANNER,
+  Expired: NEUTRAL_BANNER,
+  Superseded: NEUTRAL_BANNER,
+  Draft: NEUTRAL_BANNER,
+} satisfies Record<string, BannerColors>;

@@ -1,0 +1,161 @@
+import { formatFinding, formatMetres, joinParts } from '@/domain/format';
+import { formatDateTime } from '@/domain/format-date';
+import {
+  formatFailedAnswer,
+  formatHazards,
+  formatInspector,
+  formatLimits,
+} from '@/domain/format-summary';
+import { formatInspectionResult, listAnswers } from '@/domain/inspection';
+import {
+  ANSWER_LABELS,
+  FLAG_LABELS,
+  getDurationLabel,
+  getLocationLabel,
+  TYPICAL_FIGURES_NOTICE,
+} from '@/domain/labels';
+import type { Inspection, SetDownSummary } from '@/domain/record-types';
+import type { Flag } from '@/domain/verdict-types';
+
+import { listGroundWorking } from './ground-working';
+import { html, type Html } from './html';
+import type { ReportSubject } from './report-types';
+
+function renderRows(rows: [label: string, value: string | Html][]): Html {
+  return html`<table>
+    ${rows.map(
+      ([label, value]) =>
+        html`<tr>
+          <th>${label}</th>
+          <td>${value || html`<span class="secondary">Not recorded</span>`}</td>
+        </tr>`,
+    )}
+  </table>`;
+}
+
+/** One row a value, so that a long list can break between pages. */
+function listRows(label: string, values: string[]): [string, string][] {
+  return values.map((value, index) => [index === 0 ? label : '', value]);
+}
+
+function renderFlag(flag: Flag): Html {
+  return html`<strong class="${flag}">${FLAG_LABELS[flag]}</strong>`;
+}
+
+function listRisks({ summary, inspection }: ReportSubject): string[] {
+  const risks = [
+    ...listAnswers(inspection, 'Fail').map(formatFailedAnswer),
+    ...summary.verdict.findings
+      .filter(({ flag, rule }) => flag !== 'Go' && rule !== 'inspection')
+      .map(formatFinding),
+    ...summary.warnings,
+  ];
+  return risks.length > 0 ? risks : ['None found'];
+}
+
+/** Follows the particulars in Schedule 7 of the Work at Height Regulations 2005. */
+export function renderParticulars(subject: ReportSubject): Html {
+  const { job, summary, inspection } = subject;
+  const { method } = summary;
+  const equipmentId = inspection.equipmentId && `ID ${inspection.equipmentId}`;
+  return html`<h2>Particulars</h2>
+    ${renderRows([
+      ...listRows('Failed a later inspection', subject.laterFailures.map(formatFailedAnswer)),
+      ['Inspected for', job.clientName],
+      ['Address', job.siteAddress],
+      ['Location', job.siteLabel],
+      ['Equipment', joinParts([method.name, method.ownEquipment?.name, equipmentId])],
+      ['Date and time', formatDateTime(inspection.startedAt)],
+      [
+        'Valid until',
+        inspection.result === 'Pass'
+          ? formatDateTime(inspection.validUntil)
+          : 'Not valid: it failed',
+      ],
+      ...listRows('Risks found', listRisks(subject)),
+      ['Action taken', inspection.actionTaken],
+      ['Further action needed', inspection.furtherAction],
+      ['Report made by', formatInspector(inspection.inspector)],
+    ])}`;
+}
+
+export function renderMethod({ job, summary }: ReportSubject): Html {
+  const { method, verdict, higherRankedMethods } = summary;
+  const alternatives = higherRankedMethods.map(
+    ({ methodName, flag, reasons }, index) =>
+      `${index + 1}. ${methodName}, ${FLAG_LABELS[flag]}: ${reasons.join('; ')}`,
+  );
+  return html`<h2>Job and method</h2>
+    ${renderRows([
+      [
+        'Work',
+        joinParts([
+          formatMetres(job.height_m),
+          `${summary.dutyName} duty`,
+          summary.taskName,
+          getDurationLabel(job.isLongDuration),
+        ]),
+      ],
+      ['Site', joinParts([getLocationLabel(job.isIndoors), summary.surfaceName])],
+      ['Hazards', formatHazards(summary.hazardNames)],
+      ['Method', html`${method.name}, assessed as ${renderFlag(verdict.flag)}`],
+      ...listRows('Reasons', verdict.findings.map(formatFinding)),
+      ['Limits', formatLimits(method)],
+      [
+        'Figures',
+        method.ownEquipment ? 'Your equipment, as entered from its plate.' : TYPICAL_FIGURES_NOTICE,
+      ],
+      ...listRows(
+        'Ranked above it',
+        alternatives.length > 0 ? alternatives : ['None: it ranked first.'],
+      ),
+    ])}`;
+}
+
+export function renderGround(summary: SetDownSummary): Html {
+  const { flag, findings } = summary.ground;
+  return html`<section class="unbroken">
+    <h2>Ground calculation</h2>
+    <table>
+      <col />
+      <col />
+      <col style="width: 18%" />
+      ${listGroundWorking(summary).map(
+        ([quantity, working, result]) =>
+          html`<tr>
+            <th>${quantity}</th>
+            <td>${working}</td>
+            <td><strong>${result}</strong></td>
+          </tr>`,
+      )}
+      <tr>
+        <th>Result</th>
+        <td>${findings.map(formatFinding).join(' ')}</td>
+        <td>${renderFlag(flag)}</td>
+      </tr>
+    </table>
+  </section>`;
+}
+
+export function renderChecklist(inspection: Inspection): Html {
+  return html`<h2>Checklist: ${formatInspectionResult(inspection)}</h2>
+    <table>
+      <thead>
+        <tr>
+          <th style="width: 5%">No.</th>
+          <th style="width: 50%">Item</th>
+          <th style="width: 9%">Answer</th>
+          <th>Note</th>
+        </tr>
+      </thead>
+      ${inspection.answers.map(
+        ({ text, value, note }, index) =>
+          html`<tr>
+            <td>${index + 1}</td>
+            <td>${text}</td>
+            <td><strong class="${value}">${ANSWER_LABELS[value]}</strong></td>
+            <td>${note}</td>
+          </tr>`,
+      )}
+    </table>`;
+}

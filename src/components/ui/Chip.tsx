@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
+
+import { getTintStyle } from '@/theme/color';
+import { usePalette } from '@/theme/ThemeProvider';
+import { FONT_FAMILIES, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { CheckIcon } from './icons';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+const LINE_HEIGHT = 20;
+
+function renderCheckIcon(): ReactNode {
+  return <Icon icon={CheckIcon} size={18} tone="accent" />;
+}
+
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+  const palette = usePalette();
+  const surfaceColors = isSelected
+    ? getTintStyle(palette.accent)
+    : { backgroundColor: palette.card, borderColor: palette.border };
+  return (
+    <PaperChip
+      mode="outlined"
+      accessibilityLabel={label}
+      selected={isSelected}
+      icon={isSelected ? renderCheckIcon : undefined}
+      onPress={() => onPress()}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={[styles.surface, surfaceColors]}
+      textStyle={[styles.label, { color: isSelected ? palette.accent : palette.body }]}
+    >
+      {label}
+    </PaperChip>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { borderRadius: MIN_TOUCH_TARGET },
+  label: {
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: 15,
+    lineHeight: LINE_HEIGHT,
+    marginVertical: (MIN_TOUCH_TARGET - LINE_HEIGHT) / 2,
+  },
+});

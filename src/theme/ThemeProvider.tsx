@@ -1,0 +1,52 @@
+import { vars } from 'nativewind';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { parseChannels } from './color';
+import { createPaperTheme } from './paper-theme';
+import { PALETTES, type Palette, type ThemeName } from './tokens';
+
+const ThemeNameContext = createContext<ThemeName>('dark');
+
+export function useThemeName(): ThemeName {
+  return use(ThemeNameContext);
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useThemeName()];
+}
+
+function createColorVariables(palette: Palette): Record<string, string> {
+  const entries = Object.entries(palette).map(([name, hexColor]: [string, string]) => [
+    `--${name}`,
+    parseChannels(hexColor).join(' '),
+  ]);
+  return vars(Object.fromEntries(entries));
+}
+
+interface ThemeProviderProps {
+  themeName: ThemeName;
+  className?: string;
+  children: ReactNode;
+}
+
+/** Applies one palette to NativeWind classes, Paper components and `usePalette`. May be nested. */
+export function ThemeProvider({ themeName, className, children }: ThemeProviderProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const colorVariables = useMemo(() => createColorVariables(PALETTES[themeName]), [themeName]);
+  const paperTheme = useMemo(
+    () => createPaperTheme(themeName, isMotionReduced),
+    [themeName, isMotionReduced],
+  );
+  return (
+    <ThemeNameContext value={themeName}>
+      <PaperThemeProvider theme={paperTheme}>
+        <View style={colorVariables} className={className}>
+          {children}
+        </View>
+      </PaperThemeProvider>
+    </ThemeNameContext>
+  );
+}
