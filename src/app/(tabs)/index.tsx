@@ -1,0 +1,1 @@
+export { SetDownScreen as default } from '@/features/set-down/SetDownScreen';

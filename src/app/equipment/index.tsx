@@ -1,0 +1,1 @@
+export { EquipmentListScreen as default } from '@/features/equipment/EquipmentListScreen';

@@ -1,0 +1,1 @@
+export { InspectionResultScreen as default } from '@/features/inspection/InspectionResultScreen';

@@ -1,0 +1,1 @@
+export { InspectorScreen as default } from '@/features/settings/InspectorScreen';

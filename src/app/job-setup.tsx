@@ -1,0 +1,1 @@
+export { JobSetupScreen as default } from '@/features/job-setup/JobSetupScreen';

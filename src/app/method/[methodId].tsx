@@ -1,0 +1,1 @@
+export { MethodDetailScreen as default } from '@/features/method-detail/MethodDetailScreen';

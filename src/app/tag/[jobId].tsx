@@ -1,0 +1,1 @@
+export { TagDetailScreen as default } from '@/features/tag-detail/TagDetailScreen';

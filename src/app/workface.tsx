@@ -1,0 +1,1 @@
+export { WorkfaceScreen as default } from '@/features/workface/WorkfaceScreen';

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EquipmentIcon } from '@/components/equipment/EquipmentIcon';
+import { RowsCard } from '@/components/ui/Card';
+import { ChevronRightIcon } from '@/components/ui/icons';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { joinParts } from '@/domain/format';
+import { getEquipmentRoute } from '@/lib/routes';
+import { useAppState } from '@/state/hooks/use-app-store';
+import { usePalette } from '@/theme/ThemeProvider';
+
+export function EquipmentListScreen(): ReactNode {
+  const palette = usePalette();
+  const methods = useAppState((state) => state.methods);
+  return (
+    <Screen header={<ScreenHeader exit="back" title="My equipment" />}>
+      <Text tone="body">
+        Enter the plate figures of the kit that you own or hire. They replace the typical figures
+        for that method.
+      </Text>
+      <RowsCard>
+        {methods.map(({ id, name, ownEquipment }) => (
+          <ListRow
+            key={id}
+            leading={
+              <EquipmentIcon
+                methodId={id}
+                size={30}
+                color={ownEquipment ? palette.accent : palette.primary}
+              />
+            }
+            title={name}
+            description={
+              ownEquipment
+                ? joinParts(['Your equipment', ownEquipment.name, ownEquipment.equipmentId])
+                : 'Typical figures'
+            }
+            trailingIcon={ChevronRightIcon}
+            onPress={() => router.navigate(getEquipmentRoute(id))}
+          />
+        ))}
+      </RowsCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import { useCallback, useRef, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Field } from '@/components/ui/Field';
+import { InfoIcon } from '@/components/ui/icons';
+import { Input } from '@/components/ui/Input';
+import { Notice } from '@/components/ui/Notice';
+import { Screen, type ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getChecklist, getMethod } from '@/domain/catalogue';
+import { findSubmitBlocker, isAnswerAllowed } from '@/domain/inspection-draft';
+import type { OutdatedReason } from '@/domain/inspection-validity';
+import { RuleError } from '@/domain/rule-error';
+import { MAX_EQUIPMENT_ID_LENGTH } from '@/domain/text-input';
+import { getInspectionResultRoute } from '@/lib/routes';
+import { useServices } from '@/lib/services-context';
+import { useCommand } from '@/lib/use-command';
+import type { OpenedInspection } from '@/state/actions/inspection-draft-actions';
+import { useActions, useAppState } from '@/state/hooks/use-app-store';
+
+import { AnswerProgress } from './AnswerProgress';
+import { ChecklistItemCard } from './ChecklistItemCard';
+import { SubmitStatus } from './SubmitStatus';
+import { useInspectionDraft } from './use-inspection-draft';
+
+const OUTDATED_CAUSES: Record<OutdatedReason, string> = {
+  HeightChanged: 'The tower’s height has changed',
+  FiguresChanged: 'The equipment’s figures have changed',
+  Expired: 'Your earlier answers have expired',
+};
+
+interface ChecklistProps {
+  inspection: OpenedInspection;
+  /** Called when the answers expire while the screen is open. */
+  onOutdated: () => void;
+}
+
+export function Checklist({ inspection, onOutdated }: ChecklistProps): ReactNode {
+  const { haptics } = useServices();
+  const { submitInspection } = useActions();
+  const [draft, editor] = useInspectionDraft(inspection.draft);
+  const method = useAppState((state) => getMethod(state.methods, draft.methodId));
+  const items = getChecklist(method.class);
+
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const itemOffsets = useRef(new Map<string, number>());
+  const recordOffset = useCallback(
+    (itemId: string, y: number) => itemOffsets.current.set(itemId, y),
+    [],
+  );
+
+  const submitCommand = useCommand(async () => {
+    try {
+      const { id, jobId, result } = await submitInspection(draft);
+      haptics.playFeedback(result === 'Pass' ? 'success' : 'error');
+      router.replace(getInspectionResultRoute({ jobId, inspectionId: id }));
+    } catch (error) {
+      if (error instanceof RuleError && error.code === 'InspectionOutdated') onOutdated();
+      throw error;
+    }
+  });
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <>
+          <ScreenHeader exit="back" title="Pre-use inspection" subtitle={method.name} />
+          <AnswerProgress values={items.map(({ id }) => draft.values[id])} />
+        </>
+      }
+      footer={
+        <>
+          <SubmitStatus
+            draft={draft}
+            method={method}
+            onShowItem={(itemId) =>
+              scrollRef.current?.scrollTo({ y: itemOffsets.current.get(itemId) })
+            }
+          />
+          <ErrorText message={submitCommand.errorMessage} />
+          <Button
+            variant="primary"
+            label="Submit"
+            isDisabled={findSubmitBlocker(draft, method) !== null}
+            onPress={submitCommand.run}
+          />
+        </>
+      }
+    >
+      {inspection.outdatedReason && (
+        <Notice
+          tone="accent"
+          icon={InfoIcon}
+          message={`${OUTDATED_CAUSES[inspection.outdatedReason]}, so go through the list again. Notes and Fails are kept.`}
+        />
+      )}
+      <Field label="Equipment ID">
+        <Input
+          label="Equipment ID"
+          placeholder="Serial or fleet number (optional)"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={MAX_EQUIPMENT_ID_LENGTH}
+          value={draft.equipmentId}
+          onChangeText={editor.setEquipmentId}
+        />
+      </Field>
+      {items.map((item) => (
+        <ChecklistItemCard
+          key={item.id}
+          item={item}
+          value={draft.values[item.id]}
+          note={draft.notes[item.id] ?? ''}
+          hasFailedBefore={!isAnswerAllowed(draft, item.id, 'NA')}
+          editor={editor}
+          onOffsetChange={recordOffset}
+        />
+      ))}
+    </Screen>
+  );
+}

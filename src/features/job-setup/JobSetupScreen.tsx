@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { QueryFallbackScreen } from '@/components/QueryFallback';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { useJobRecord } from '@/state/hooks/use-job-record';
+
+import { JobForm } from './JobForm';
+
+function ExistingJobForm({ jobId }: { jobId: string }): ReactNode {
+  const query = useJobRecord(jobId);
+  if (!query.data) return <QueryFallbackScreen title="Edit job" query={query} />;
+  return <JobForm job={query.data.job} />;
+}
+
+export function JobSetupScreen(): ReactNode {
+  const { jobId } = useLocalSearchParams<{ jobId?: string }>();
+  return (
+    <DialogHost>
+      {jobId ? <ExistingJobForm key={jobId} jobId={jobId} /> : <JobForm job={null} />}
+    </DialogHost>
+  );
+}

@@ -1,0 +1,34 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { usePalette, useThemeName } from '@/theme/ThemeProvider';
+
+export function RootStack(): ReactNode {
+  const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const navigationTheme = {
+    ...DarkTheme,
+    dark: useThemeName() === 'dark',
+    colors: { ...DarkTheme.colors, background: palette.page },
+  };
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="job-setup" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen
+          name="method/[methodId]"
+          options={{
+            presentation: 'transparentModal',
+            animation: 'none',
+            contentStyle: { backgroundColor: 'transparent' },
+          }}
+        />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ChecklistIcon, LockIcon, WarningIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { ACCESS_METHODS, getChecklist, getMethod } from '@/domain/catalogue';
+import { listSiteWarnings } from '@/domain/hazard-rules';
+import type { InspectionDraft, JobRecord } from '@/domain/record-types';
+import { getInspectionRoute } from '@/lib/routes';
+
+function UnfinishedInspectionNotice({ draft }: { draft: InspectionDraft }): ReactNode {
+  const { jobId, methodId } = draft;
+  const method = getMethod(ACCESS_METHODS, methodId);
+  const answerCount = Object.keys(draft.values).length;
+  if (answerCount === 0) return null;
+  return (
+    <Notice
+      tone="accent"
+      icon={ChecklistIcon}
+      title="Inspection not finished"
+      message={`${method.name}: ${answerCount} of ${getChecklist(method.class).length} answered.`}
+    >
+      <Button
+        label="Carry on"
+        onPress={() => router.navigate(getInspectionRoute({ jobId, methodId }))}
+      />
+    </Notice>
+  );
+}
+
+export function JobNotices({ record }: { record: JobRecord }): ReactNode {
+  return (
+    <>
+      {listSiteWarnings(record.job).map((warning) => (
+        <Notice key={warning} tone="check" icon={WarningIcon} message={warning} />
+      ))}
+      {record.job.status === 'Tagged' && (
+        <Notice
+          tone="accent"
+          icon={LockIcon}
+          message="This job is tagged and read-only. Open its tag to duplicate or re-inspect it."
+        />
+      )}
+      {record.inspectionDrafts.map((draft) => (
+        <UnfinishedInspectionNotice key={draft.methodId} draft={draft} />
+      ))}
+    </>
+  );
+}

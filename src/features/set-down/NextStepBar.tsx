@@ -1,0 +1,123 @@
+import { router, type Href } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BLOCKER_MESSAGES } from '@/components/blocker-messages';
+import { Button } from '@/components/ui/Button';
+import type { IconComponent } from '@/components/ui/Icon';
+import {
+  CameraIcon,
+  CheckCircleIcon,
+  ChecklistIcon,
+  GroundIcon,
+  TagIcon,
+} from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { TileButton } from '@/components/ui/TileButton';
+import { getMethod } from '@/domain/catalogue';
+import type { MethodId } from '@/domain/catalogue-types';
+import { getJobProgress, JOB_STEPS, type JobStep } from '@/domain/job-progress';
+import { listReadinessBlockers } from '@/domain/job-status';
+import type { JobRecord, JobStatus } from '@/domain/record-types';
+import { getGroundRoute, getInspectionRoute, getTagRoute, getWorkfaceRoute } from '@/lib/routes';
+import { useCommand } from '@/lib/use-command';
+import { useRuleContext } from '@/state/hooks/use-rule-context';
+import { useActions } from '@/state/hooks/use-app-store';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
+
+const STEP_ICONS: Record<JobStep, IconComponent> = {
+  Ground: GroundIcon,
+  Inspect: ChecklistIcon,
+  Photo: CameraIcon,
+  Tag: TagIcon,
+};
+
+const STATUS_MESSAGES: Record<JobStatus, string> = {
+  Draft: 'Its checks still hold. Confirm them to make it Ready.',
+  Ready: 'Ready to tag.',
+  Tagged: 'Tagged.',
+};
+
+interface StepButtonProps {
+  step: JobStep;
+  jobId: string;
+  methodId: MethodId;
+  isComplete: boolean;
+  isNext: boolean;
+}
+
+const StepButton = memo(function StepButton({
+  step,
+  jobId,
+  methodId,
+  isComplete,
+  isNext,
+}: StepButtonProps): ReactNode {
+  const routes: Record<JobStep, Href> = {
+    Ground: getGroundRoute(methodId),
+    Inspect: getInspectionRoute({ jobId, methodId }),
+    Photo: getWorkfaceRoute({ jobId, methodId }),
+    Tag: getTagRoute(jobId),
+  };
+  const restingVariant = isComplete ? 'completed' : 'secondary';
+  return (
+    <TileButton
+      icon={isComplete ? CheckCircleIcon : STEP_ICONS[step]}
+      label={step}
+      accessibilityLabel={`${step} step, ${isComplete ? 'done' : 'to do'}`}
+      variant={isNext ? 'primary' : restingVariant}
+      onPress={() => router.navigate(routes[step])}
+    />
+  );
+});
+
+export function NextStepBar({
+  record,
+  methodId,
+}: {
+  record: JobRecord;
+  methodId: MethodId;
+}): ReactNode {
+  const { job } = record;
+  const rules = useRuleContext();
+  const { commitHeight, confirmSetDown } = useActions();
+  const confirmCommand = useCommand(async () => {
+    await commitHeight();
+    await confirmSetDown(job.id);
+  });
+
+  const [blocker] = job.status === 'Tagged' ? [] : listReadinessBlockers(record, rules);
+  const { isComplete, nextStep } = getJobProgress(record, methodId, rules);
+  const isUnusable = blocker === 'MethodNotSuitable' || blocker === 'InspectionFailed';
+  const canConfirm = job.status === 'Draft' && blocker === undefined;
+
+  return (
+    <>
+      <Text
+        variant="small"
+        tone={isUnusable ? 'danger' : 'muted'}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        <Text variant="label">{getMethod(rules.methods, methodId).name}. </Text>
+        {blocker ? BLOCKER_MESSAGES[blocker] : STATUS_MESSAGES[job.status]}
+      </Text>
+      {canConfirm && (
+        <Button variant="primary" label="Confirm set-down" onPress={confirmCommand.run} />
+      )}
+      {!canConfirm && blocker !== 'MethodNotSuitable' && (
+        <View className="flex-row gap-2">
+          {JOB_STEPS.map((step) => (
+            <StepButton
+              key={step}
+              step={step}
+              jobId={job.id}
+              methodId={methodId}
+              isComplete={isComplete[step]}
+              isNext={step === nextStep}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}

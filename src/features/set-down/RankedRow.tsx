@@ -1,0 +1,74 @@
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { EquipmentIcon } from '@/components/equipment/EquipmentIcon';
+import { FLAG_STYLES } from '@/components/flag-styles';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { AccessMethod } from '@/domain/catalogue-types';
+import { joinParts } from '@/domain/format';
+import type { Flag } from '@/domain/verdict-types';
+import { getMethodRoute } from '@/lib/routes';
+import { usePalette } from '@/theme/ThemeProvider';
+
+/** Primitive props, so that a re-rank renders only the rows that it changes. */
+interface RankedRowProps {
+  rank: number;
+  method: AccessMethod;
+  flag: Flag;
+  reason: string;
+  otherReasonCount: number;
+  isExcluded: boolean;
+  isChosen: boolean;
+}
+
+export const RankedRow = memo(function RankedRow({
+  rank,
+  method,
+  flag,
+  reason,
+  otherReasonCount,
+  isExcluded,
+  isChosen,
+}: RankedRowProps): ReactNode {
+  const palette = usePalette();
+  const tone = isExcluded ? 'faint' : 'primary';
+  const marker = joinParts([isChosen && 'Selected', method.ownEquipment && 'Your equipment']);
+  const reasonText = otherReasonCount > 0 ? `${reason} (+${otherReasonCount})` : reason;
+  const label = [`Rank ${rank}`, method.name, FLAG_STYLES[flag].label, reasonText, marker];
+
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => router.navigate(getMethodRoute(method.id))}
+      className={clsx(
+        'min-h-16 flex-row items-center gap-2 border-t border-divider py-2 pl-2 pr-3',
+        isChosen ? 'bg-accent/10' : 'bg-accent/0',
+      )}
+    >
+      <Text variant="mono" tone="muted" className="min-w-5 text-center">
+        {rank}
+      </Text>
+      <EquipmentIcon methodId={method.id} size={30} color={palette[isChosen ? 'accent' : tone]} />
+      <View className="flex-1 pl-0.5">
+        {marker !== '' && (
+          <Text variant="caption" tone="accent">
+            {marker}
+          </Text>
+        )}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="strong" tone={tone} className={clsx(isExcluded && 'line-through')}>
+            {method.name}
+          </Text>
+          <Pill {...FLAG_STYLES[flag]} />
+        </View>
+        <Text variant="small" tone="muted">
+          {reasonText}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { EquipmentIcon } from '@/components/equipment/EquipmentIcon';
+import { FLAG_STYLES } from '@/components/flag-styles';
+import { Icon } from '@/components/ui/Icon';
+import { ChevronRightIcon, LockIcon, RulerIcon, TrashIcon } from '@/components/ui/icons';
+import { Pill, type PillProps } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDeleteJob } from '@/components/use-delete-job';
+import { getMethod } from '@/domain/catalogue';
+import { getDisplayState } from '@/domain/display-state';
+import { joinParts } from '@/domain/format';
+import { formatTime } from '@/domain/format-date';
+import type { JobRecord, JobStatus, Timestamp } from '@/domain/record-types';
+import { getTagRoute } from '@/lib/routes';
+import { useAppState } from '@/state/hooks/use-app-store';
+import { usePalette } from '@/theme/ThemeProvider';
+
+const STATUS_STYLES: Record<JobStatus, PillProps> = {
+  Draft: { label: 'Draft', tone: 'muted' },
+  Ready: { label: 'Ready', tone: 'primary' },
+  Tagged: { label: 'Tagged', tone: 'accent', icon: LockIcon },
+};
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+function renderDeleteHint(): ReactNode {
+  return (
+    <View aria-hidden className="w-28 items-center justify-center gap-1 bg-danger/15">
+      <Icon icon={TrashIcon} tone="danger" />
+      <Text variant="tag" tone="danger">
+        Delete
+      </Text>
+    </View>
+  );
+}
+
+interface JobRowProps {
+  record: JobRecord;
+  listedAt: Timestamp;
+  now: Timestamp;
+}
+
+export function JobRow({ record, listedAt, now }: JobRowProps): ReactNode {
+  const palette = usePalette();
+  const methods = useAppState((state) => state.methods);
+  const deleteJob = useDeleteJob();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  const { job, tag } = record;
+  const method =
+    tag?.setDownSnapshot.method ?? (job.chosenMethodId && getMethod(methods, job.chosenMethodId));
+  const state = getDisplayState(record, { methods, now });
+  const details = joinParts([
+    method?.name ?? 'No method yet',
+    tag?.setDownSnapshot.inspection?.equipmentId,
+    formatTime(listedAt),
+  ]);
+
+  function handleSwipe(): void {
+    swipeableRef.current?.close();
+    void deleteJob(job);
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderDeleteHint}
+      onSwipeableWillOpen={handleSwipe}
+    >
+      <Touchable
+        aria-label={[job.siteLabel, details, job.status, state && FLAG_STYLES[state].label]
+          .filter(Boolean)
+          .join(', ')}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={() => deleteJob(job)}
+        onPress={() => router.navigate(getTagRoute(job.id))}
+        style={{ backgroundColor: palette.card }}
+        className="flex-row items-center gap-3 p-3.5"
+      >
+        {method ? (
+          <EquipmentIcon methodId={method.id} size={32} color={palette.primary} />
+        ) : (
+          <Icon icon={RulerIcon} size={32} tone="faint" />
+        )}
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {job.siteLabel}
+          </Text>
+          <Text variant="small" tone="muted">
+            {details}
+          </Text>
+          <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+            <Pill {...STATUS_STYLES[job.status]} />
+            {state && <Pill {...FLAG_STYLES[state]} />}
+          </View>
+        </View>
+        <Icon icon={ChevronRightIcon} size={20} tone="muted" />
+      </Touchable>
+    </Swipeable>
+  );
+}
