@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { use, type ReactNode } from 'react';
+
+import { AppRoot } from '@/AppRoot';
+
+import { createPreviewServices } from './create-preview-services';
+import { parsePreviewOptions } from './preview-options';
+
+const servicesPromise = createPreviewServices(parsePreviewOptions(window.location.search));
+
+function PreviewApp(): ReactNode {
+  return <AppRoot services={use(servicesPromise)} />;
+}
+
+registerRootComponent(PreviewApp);

@@ -1,0 +1,17 @@
+export interface PreviewOptions {
+  /** `?deny=camera`, `?deny=photos` */
+  deniedPermissions: string[];
+  /** `?fail=write` and `?fail=open` fail once; `?fail=render` makes the camera view throw. */
+  failure: string | null;
+  /** `?sample=50` loads that many sample jobs, and neither reads nor changes the stored data. */
+  sampleJobCount: number;
+}
+
+export function parsePreviewOptions(search: string): PreviewOptions {
+  const parameters = new URLSearchParams(search);
+  return {
+    deniedPermissions: parameters.getAll('deny'),
+    failure: parameters.get('fail'),
+    sampleJobCount: Number(parameters.get('sample')),
+  };
+}
