@@ -21,7 +21,11 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Ap
   const openStores = createStoreOpener(sqlJs, {
     isPersistent,
     failure: options.failure,
-    seed: (stores) => saveSampleJobs(stores, files, options.sampleJobCount),
+    seed: async (stores) => {
+const { appearance, sampleJobCount } = options;
+await saveSampleJobs(stores, files, sampleJobCount);
+if (appearance) await stores.settingsStore.saveSettings({ appearance });
+},
   });
 
   async function requestPermission(name: string): Promise<PermissionResult> {
