@@ -2,6 +2,14 @@
 process.env.TZ = 'Europe/London';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  '@?expo',
+  '@?react-native',
+  '@gorhom',
+  '@shopify',
+  'iconoir',
+  'standard-navigation',
+];
 const roots = ['<rootDir>/src', '<rootDir>/test'];
 
 /** @type {import('jest').Config} */
@@ -33,6 +41,13 @@ module.exports = {
       roots,
       testMatch: ['**/*.test.tsx', '**/src/lib/device/**/*.test.ts'],
       resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/jest/setup-libraries.js'],
+      transform: { '\\.svg$': '<rootDir>/test/jest/svg-transformer.js' },
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${UNCOMPILED_PACKAGE_PREFIXES.join('|')}))`,
+        '/node_modules/react-native-(reanimated|worklets)/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
       moduleNameMapper,
     },
   ],

@@ -1,5 +1,5 @@
-import { buildJob } from '../support/builders';
 import { createMemoryStores } from './memory-stores';
+import { buildJob } from '../support/builders';
 
 it('rejects only the first write after failNextWrite', async () => {
   const stores = createMemoryStores();

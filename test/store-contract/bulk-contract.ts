@@ -1,5 +1,6 @@
 import type { RecordImport, Stores } from '@/db/store-types';
 
+import { findJobIds } from './list-helpers';
 import {
   buildGroundCheck,
   buildInspection,
@@ -10,7 +11,6 @@ import {
   buildRecord,
   buildTag,
 } from '../support/builders';
-import { findJobIds } from './list-helpers';
 
 export function describeBulkContract(openStores: () => Promise<Stores>) {
   let stores: Stores;

@@ -1,7 +1,7 @@
 import type { JobStore, Stores } from '@/db/store-types';
 
-import { buildJob } from '../support/builders';
 import { findJobIds, getJobIds, NO_FILTER, saveTaggedJob } from './list-helpers';
+import { buildJob } from '../support/builders';
 
 export function describeListContract(openStores: () => Promise<Stores>) {
   let store: JobStore;

@@ -1,7 +1,7 @@
 import type { JobStore, Stores } from '@/db/store-types';
 
-import { buildInspection, buildJob, buildTag } from '../support/builders';
 import { findJobIds, saveTaggedJob } from './list-helpers';
+import { buildInspection, buildJob, buildTag } from '../support/builders';
 
 export function describeSearchContract(openStores: () => Promise<Stores>) {
   let store: JobStore;

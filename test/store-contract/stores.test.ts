@@ -1,13 +1,13 @@
 import { openSqlStores } from '@/db/open-sql-stores';
 
-import { createMemoryStores } from '../fakes/memory-stores';
-import { createSqlJsDatabase } from '../support/sql-js';
 import { describeBulkContract } from './bulk-contract';
 import { describeFileContract } from './file-contract';
 import { describeListContract } from './list-contract';
 import { describeRecordContract } from './record-contract';
 import { describeSearchContract } from './search-contract';
 import { describeSettingsContract } from './settings-contract';
+import { createMemoryStores } from '../fakes/memory-stores';
+import { createSqlJsDatabase } from '../support/sql-js';
 
 describe.each([
   ['SQL stores', async () => openSqlStores((await createSqlJsDatabase()).database)],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ACCESS_METHODS, getMethod, SURFACES } from '@/domain/catalogue';
 import { DUTIES, HAZARD_TYPES, TASK_KINDS, type AccessMethod } from '@/domain/catalogue-types';

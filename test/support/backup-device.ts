@@ -6,10 +6,10 @@ import { createBackup } from '@/state/backup/create-backup';
 import { readUserData } from '@/state/backup/read-user-data';
 import { applyRestore, planRestore } from '@/state/backup/restore-backup';
 
-import { createFakeBackupFiles } from '../fakes/fake-backup-files';
-import { saveSampleData } from '../fixtures/sample-data';
 import { TEST_TIME } from './builders';
 import { createSqlJsDatabase } from './sql-js';
+import { createFakeBackupFiles } from '../fakes/fake-backup-files';
+import { saveSampleData } from '../fixtures/sample-data';
 
 type Device = Awaited<ReturnType<typeof createDevice>>;
 

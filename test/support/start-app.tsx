@@ -1,0 +1,62 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import type { ReactNode } from 'react';
+
+import { createFakeDevice, type FakeDevice } from '../fakes/fake-device';
+
+// `renderRouter` mocks Reanimated with shared values that do not survive a render.
+jest.dontMock('react-native-reanimated');
+
+/** What every view measures: the test renderer computes no layout. */
+export const LAYOUT = { x: 0, y: 0, width: 360, height: 480 };
+
+/** Together, longer than every animation and the double-tap lock. */
+const SETTLE_ROUND_COUNT = 6;
+const SETTLE_ROUND_MS = 100;
+
+const notifiedElements = new WeakSet();
+
+/** Sends the layout and image-load events that a phone would send to each new view. */
+function sendNativeEvents() {
+  const elements = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && Boolean(props.onLayout ?? props.onLoad),
+  );
+  for (const element of elements.filter((candidate) => !notifiedElements.has(candidate))) {
+    notifiedElements.add(element);
+    element.props.onLayout?.({ nativeEvent: { layout: LAYOUT } });
+    element.props.onLoad?.();
+  }
+}
+
+/** Runs the app until its pending promises, timers and layout passes have finished. */
+export async function waitUntilIdle() {
+  for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
+    await act(async () => {
+      sendNativeEvents();
+      await jest.advanceTimersByTimeAsync(SETTLE_ROUND_MS);
+    });
+  }
+}
+
+/** Renders the real routes, screens and state on a fake device. */
+export async function startApp({
+  device = createFakeDevice(),
+  url = '/',
+}: { device?: FakeDevice; url?: string } = {}) {
+  // Loaded here, after `dontMock` has taken effect.
+  const { AppProviders } = jest.requireActual<typeof import('@/AppProviders')>('@/AppProviders');
+  renderRouter('./src/app', {
+    initialUrl: url,
+    wrapper: ({ children }: { children: ReactNode }) => (
+      <AppProviders services={device.services}>{children}</AppProviders>
+    ),
+  });
+  await waitUntilIdle();
+  return device;
+}
+
+/** Drops everything that the app holds in memory, and starts it again on the same device. */
+export async function restartApp(device: FakeDevice, url = '/') {
+  screen.unmount();
+  await startApp({ device, url });
+}
