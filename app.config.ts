@@ -35,12 +35,12 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   icon: './assets/icon.png',
+  // Prebuild warns that Android needs expo-system-ui for this, but its default theme is automatic.
+  userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: applicationId,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
-    // Android reads this key only through expo-system-ui; its DayNight theme follows the system.
-    userInterfaceStyle: 'automatic',
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: 'en-GB' },
   },

@@ -6,9 +6,12 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const executablePath =
-    process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (!executablePath) {
-    throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH, and CHROMIUM_PATH is not set`);
+    throw new Error(
+      `None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH, and CHROMIUM_PATH is not set`,
+    );
   }
   return executablePath;
 }
@@ -32,5 +35,8 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     { name: 'bench', testDir: 'e2e/bench', timeout: 1_800_000 },
   ],
-  webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+  webServer: {
+    command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`,
+    port: PORT,
+  },
 });

@@ -22,10 +22,10 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Ap
     isPersistent,
     failure: options.failure,
     seed: async (stores) => {
-const { appearance, sampleJobCount } = options;
-await saveSampleJobs(stores, files, sampleJobCount);
-if (appearance) await stores.settingsStore.saveSettings({ appearance });
-},
+      const { appearance, sampleJobCount } = options;
+      await saveSampleJobs(stores, files, sampleJobCount);
+      if (appearance) await stores.settingsStore.saveSettings({ appearance });
+    },
   });
 
   async function requestPermission(name: string): Promise<PermissionResult> {

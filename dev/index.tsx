@@ -1,7 +1,6 @@
+import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
 import { use, type ReactNode } from 'react';
-
-import { AppRoot } from '@/AppRoot';
 
 import { createPreviewServices } from './create-preview-services';
 import { parsePreviewOptions } from './preview-options';

@@ -1,10 +1,10 @@
 import type { Stores } from '@/db/store-types';
 import type { FileService } from '@/lib/services';
 
-import { previewImages } from '../stand-ins/images';
 import { buildSampleRecord } from './build-sample-record';
 import { drawWorkface } from './draw-workface';
 import { getSampleScenario } from './sample-scenarios';
+import { previewImages } from '../stand-ins/images';
 
 const ACTIVE_JOB_INDEX = 2;
 /** This photo has no file, to show the placeholder. */

@@ -1,7 +1,6 @@
+import type { CameraViewProps } from '@/lib/services';
 import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
-
-import type { CameraViewProps } from '@/lib/services';
 
 import { drawWorkface } from '../samples/draw-workface';
 

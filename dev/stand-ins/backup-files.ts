@@ -1,7 +1,6 @@
+import type { BackupFilesService, NewBackupFile, PickedBackupFile } from '@/lib/backup-files';
 import { drizzle } from 'drizzle-orm/sql-js';
 import type { SqlJsStatic } from 'sql.js';
-
-import type { BackupFilesService, NewBackupFile, PickedBackupFile } from '@/lib/backup-files';
 
 import { chooseFile } from './browser-files';
 import { createBlob } from './files';

@@ -1,12 +1,11 @@
+import { openSqlStores } from '@/db/open-sql-stores';
+import type { SqlDatabase } from '@/db/sql-database';
+import type { Stores } from '@/db/store-types';
 import { drizzle } from 'drizzle-orm/sql-js';
 import { Asset } from 'expo-asset';
 import { get, set } from 'idb-keyval';
 import initSqlJs, { type Database, type SqlJsStatic, type Statement } from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
-
-import { openSqlStores } from '@/db/open-sql-stores';
-import type { SqlDatabase } from '@/db/sql-database';
-import type { Stores } from '@/db/store-types';
 
 const STORAGE_KEY = 'footing-database';
 

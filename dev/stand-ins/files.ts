@@ -1,6 +1,5 @@
-import { createStore, del, entries, set } from 'idb-keyval';
-
 import type { FileService } from '@/lib/services';
+import { createStore, del, entries, set } from 'idb-keyval';
 
 export function createBlob(bytes: Uint8Array, type?: string): Blob {
   return new Blob([bytes as Uint8Array<ArrayBuffer>], { type });

@@ -1,6 +1,5 @@
-import { Asset } from 'expo-asset';
-
 import { FONT_ASSETS } from '@/theme/fonts';
+import { Asset } from 'expo-asset';
 
 interface LoadedFonts {
   base64ByModule: Map<number, string>;

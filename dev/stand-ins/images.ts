@@ -1,6 +1,5 @@
-import { toCanvas } from 'html-to-image';
-
 import type { ImageService, TemporaryImage, ViewCaptureService } from '@/lib/services';
+import { toCanvas } from 'html-to-image';
 
 const JPEG_QUALITY = 0.85;
 

@@ -63,7 +63,13 @@ export class AppDriver {
     await expect(this.page.getByRole('heading', { name: methodName })).toBeInViewport();
   }
 
-  async fillJobForm({ label, height, duty = 'Light', ground = 'Concrete slab', ...job }: JobDetails) {
+  async fillJobForm({
+    label,
+    height,
+    duty = 'Light',
+    ground = 'Concrete slab',
+    ...job
+  }: JobDetails) {
     await expect(this.getField('Site label')).toBeFocused();
     await this.page.keyboard.insertText(label);
     await this.tap(this.getField('Working height'));
@@ -122,13 +128,22 @@ export class AppDriver {
   }
 
   async downloadFile(buttonName: string, timeout?: number) {
-    const [download] = await Promise.all([this.page.waitForEvent('download', { timeout }), this.pressButton(buttonName)]);
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout }),
+      this.pressButton(buttonName),
+    ]);
     const path = await download.path();
     return { path, fileName: download.suggestedFilename(), readBytes: () => readFile(path) };
   }
 
-  async chooseFile(buttonName: string, file: string | { name: string; mimeType: string; buffer: Buffer }) {
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressButton(buttonName)]);
+  async chooseFile(
+    buttonName: string,
+    file: string | { name: string; mimeType: string; buffer: Buffer },
+  ) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
     await chooser.setFiles(file);
   }
 }

@@ -56,7 +56,11 @@ const SELECTION_STATES: Record<string, ScreenState> = {
     },
     text: 'Could not save',
   },
-  'job-setup-client': { url: '/job-setup', prepare: pressButtons('Client and address'), text: /^Address$/ },
+  'job-setup-client': {
+    url: '/job-setup',
+    prepare: pressButtons('Client and address'),
+    text: /^Address$/,
+  },
   'job-setup-discard': {
     url: `/job-setup?jobId=sample-1&${SAMPLES}`,
     prepare: pressButtons('Increase height', 'Close'),
@@ -64,23 +68,75 @@ const SELECTION_STATES: Record<string, ScreenState> = {
   },
   'set-down-empty': { url: '/', text: 'Start a job' },
   'set-down': { url: SET_DOWN, text: 'Depot lighting' },
-  'set-down-filtered': { url: SET_DOWN, prepare: pressButtons('Heavy Fixing'), text: 'Depot lighting' },
-  'set-down-next-step': { url: `/tag/sample-7?${SAMPLES}`, prepare: pressButtons('Open in Set-Down'), text: 'Within 10 m' },
-  'set-down-excluded': { url: `/tag/sample-7?${SAMPLES}`, prepare: pressButtons('Open in Set-Down'), text: 'excluded: overhead lines' },
-  'set-down-confirm': { url: `/tag/sample-1?${SAMPLES}`, prepare: pressButtons('Open in Set-Down', 'Decrease height'), text: 'Confirm set-down' },
+  'set-down-filtered': {
+    url: SET_DOWN,
+    prepare: pressButtons('Heavy Fixing'),
+    text: 'Depot lighting',
+  },
+  'set-down-next-step': {
+    url: `/tag/sample-7?${SAMPLES}`,
+    prepare: pressButtons('Open in Set-Down'),
+    text: 'Within 10 m',
+  },
+  'set-down-excluded': {
+    url: `/tag/sample-7?${SAMPLES}`,
+    prepare: pressButtons('Open in Set-Down'),
+    text: 'excluded: overhead lines',
+  },
+  'set-down-confirm': {
+    url: `/tag/sample-1?${SAMPLES}`,
+    prepare: pressButtons('Open in Set-Down', 'Decrease height'),
+    text: 'Confirm set-down',
+  },
   'set-down-read-only': { url: '/?sample=1', text: 'read-only' },
-  'set-down-no-method': { url: SET_DOWN, prepare: (app) => typeHeight(app, '30'), text: /specialist/ },
-  'set-down-low': { url: SET_DOWN, prepare: (app) => typeHeight(app, '1,8'), text: 'from the ground?' },
-  'set-down-invalid-height': { url: SET_DOWN, prepare: (app) => typeHeight(app, '31'), text: 'Too high' },
-  'method-ladder': { url: SET_DOWN, prepare: (app) => app.openMethod('Leaning ladder'), text: /Ranked \d/ },
-  'method-tower': { url: SET_DOWN, prepare: (app) => app.openMethod('Alloy tower (narrow)'), text: /Ranked \d/ },
-  'method-not-suitable': { url: SET_DOWN, prepare: (app) => app.openMethod('Step ladder'), text: /Ranked \d/ },
-  'method-expanded': { url: `/method/boom_lift?${SAMPLES}`, prepare: pressButtons('Expand or collapse'), text: 'Set it down' },
+  'set-down-no-method': {
+    url: SET_DOWN,
+    prepare: (app) => typeHeight(app, '30'),
+    text: /specialist/,
+  },
+  'set-down-low': {
+    url: SET_DOWN,
+    prepare: (app) => typeHeight(app, '1,8'),
+    text: 'from the ground?',
+  },
+  'set-down-invalid-height': {
+    url: SET_DOWN,
+    prepare: (app) => typeHeight(app, '31'),
+    text: 'Too high',
+  },
+  'method-ladder': {
+    url: SET_DOWN,
+    prepare: (app) => app.openMethod('Leaning ladder'),
+    text: /Ranked \d/,
+  },
+  'method-tower': {
+    url: SET_DOWN,
+    prepare: (app) => app.openMethod('Alloy tower (narrow)'),
+    text: /Ranked \d/,
+  },
+  'method-not-suitable': {
+    url: SET_DOWN,
+    prepare: (app) => app.openMethod('Step ladder'),
+    text: /Ranked \d/,
+  },
+  'method-expanded': {
+    url: `/method/boom_lift?${SAMPLES}`,
+    prepare: pressButtons('Expand or collapse'),
+    text: 'Set it down',
+  },
   'method-read-only': { url: '/method/scissor_electric?sample=1', text: 'Read-only' },
   ground: { url: `/ground?methodId=boom_lift&${SAMPLES}`, text: 'Square pad' },
   'ground-calculator': { url: '/ground', text: 'Calculator only' },
-  'ground-overloaded': { url: `/ground?methodId=boom_lift&${SAMPLES}`, prepare: pressButtons('No pad'), text: 'Ground overloaded' },
-  'ground-invalid-pad': { url: `/ground?${SAMPLES}`, prepare: (app) => app.getField('Pad size in millimetres').fill('42'), text: 'or 0 for no pad' },
+  'ground-overloaded': {
+    url: `/ground?methodId=boom_lift&${SAMPLES}`,
+    prepare: pressButtons('No pad'),
+    text: 'Ground overloaded',
+  },
+  'ground-invalid-pad': {
+    url: `/ground?${SAMPLES}`,
+    prepare: (app) => app.getField('Pad size in millimetres').fill('42'),
+    text: 'or 0 for no pad',
+  },
   'ground-method-picker': { url: '/ground', prepare: pressButtons(/^Method:/), text: 'Hop-up' },
   'ground-surface-change': {
     url: `/ground?${SAMPLES}`,
@@ -110,31 +166,70 @@ const CHECK_STATES: Record<string, ScreenState> = {
     },
     text: 'Inspection not finished',
   },
-  'inspection-passed': { url: `/inspection?jobId=sample-7&methodId=low_level_platform&${SAMPLES}`, prepare: submitChecklist, text: 'Passed' },
-  'inspection-failed': { url: `/tag/sample-5?${SAMPLES}`, prepare: pressButtons(/^Fail/), text: 'Keep everyone off it' },
-  'inspection-read-only': { url: `/inspection?jobId=sample-0&methodId=tower_narrow&${SAMPLES}`, text: 'This job is tagged' },
+  'inspection-passed': {
+    url: `/inspection?jobId=sample-7&methodId=low_level_platform&${SAMPLES}`,
+    prepare: submitChecklist,
+    text: 'Passed',
+  },
+  'inspection-failed': {
+    url: `/tag/sample-5?${SAMPLES}`,
+    prepare: pressButtons(/^Fail/),
+    text: 'Keep everyone off it',
+  },
+  'inspection-read-only': {
+    url: `/inspection?jobId=sample-0&methodId=tower_narrow&${SAMPLES}`,
+    text: 'This job is tagged',
+  },
   'workface-camera': { url: `/workface?${TOWER_JOB}`, text: 'Stand square on' },
   'workface-denied': { url: `/workface?${TOWER_JOB}&deny=camera`, text: 'Camera access is off' },
-  'workface-scale': { url: `/workface?${TOWER_JOB}`, prepare: (app) => app.scaleSamplePhoto('25'), text: 'Too high' },
-  'workface-place': { url: `/workface?${TOWER_JOB}`, prepare: (app) => app.scaleSamplePhoto(), text: 'Drag to place' },
-  'workface-too-large': { url: `/workface?${TOWER_JOB}`, prepare: (app) => app.scaleSamplePhoto('0.6'), text: 'Larger than the photo' },
+  'workface-scale': {
+    url: `/workface?${TOWER_JOB}`,
+    prepare: (app) => app.scaleSamplePhoto('25'),
+    text: 'Too high',
+  },
+  'workface-place': {
+    url: `/workface?${TOWER_JOB}`,
+    prepare: (app) => app.scaleSamplePhoto(),
+    text: 'Drag to place',
+  },
+  'workface-too-large': {
+    url: `/workface?${TOWER_JOB}`,
+    prepare: (app) => app.scaleSamplePhoto('0.6'),
+    text: 'Larger than the photo',
+  },
 };
 
 const RECORD_STATES: Record<string, ScreenState> = {
   tags: { url: `/tags?${SAMPLES}`, text: 'Today' },
   'tags-empty': { url: '/tags', text: 'No access tags yet' },
-  'tags-no-match': { url: `/tags?${SAMPLES}`, prepare: (app) => app.getField('Search tags').fill('100%'), text: 'No tags match' },
+  'tags-no-match': {
+    url: `/tags?${SAMPLES}`,
+    prepare: (app) => app.getField('Search tags').fill('100%'),
+    text: 'No tags match',
+  },
   'tags-superseded': { url: `/tag/sample-6?${SAMPLES}`, prepare: supersedeTag, text: 'Superseded' },
   'tag-draft': { url: `/tag/sample-7?${SAMPLES}`, text: 'Before you can finalise' },
   'tag-ready': { url: `/tag/sample-1?${SAMPLES}`, text: 'Not finalised' },
   'tag-missing-photo': { url: `/tag/sample-1?${SAMPLES}`, text: 'Photo missing' },
-  'tag-finalise': { url: `/tag/sample-1?${SAMPLES}`, prepare: pressButtons('Finalise'), text: 'Finalise with open points?' },
+  'tag-finalise': {
+    url: `/tag/sample-1?${SAMPLES}`,
+    prepare: pressButtons('Finalise'),
+    text: 'Finalise with open points?',
+  },
   tag: { url: `/tag/sample-0?${SAMPLES}`, text: 'Unit 4 soffit' },
   'tag-long-text': { url: `/tag/sample-3?${SAMPLES}`, text: 'Rear service yard' },
   'tag-expired': { url: `/tag/sample-6?${SAMPLES}`, text: 'Expired' },
   'tag-failed': { url: `/tag/sample-5?${SAMPLES}`, text: 'Not finalised' },
-  'tag-export-denied': { url: `/tag/sample-0?${SAMPLES}&deny=photos`, prepare: pressButtons('Export to Photos'), text: 'Allow Photos access in Settings' },
-  'tag-delete': { url: `/tag/sample-0?${SAMPLES}`, prepare: pressButtons('Delete'), text: 'Delete this job?' },
+  'tag-export-denied': {
+    url: `/tag/sample-0?${SAMPLES}&deny=photos`,
+    prepare: pressButtons('Export to Photos'),
+    text: 'Allow Photos access in Settings',
+  },
+  'tag-delete': {
+    url: `/tag/sample-0?${SAMPLES}`,
+    prepare: pressButtons('Delete'),
+    text: 'Delete this job?',
+  },
   photo: {
     url: `/tag/sample-7?${SAMPLES}`,
     prepare: async (app) => {
@@ -160,19 +255,37 @@ const SETTINGS_STATES: Record<string, ScreenState> = {
     },
     text: 'Too low',
   },
-  backup: { url: `/backup?${SAMPLES}`, prepare: (app) => app.downloadFile('Back up now'), text: 'Backup made' },
-  'backup-progress': { url: '/backup?sample=3000', prepare: pressButtons('Back up now'), text: 'Cancel' },
+  backup: {
+    url: `/backup?${SAMPLES}`,
+    prepare: (app) => app.downloadFile('Back up now'),
+    text: 'Backup made',
+  },
+  'backup-progress': {
+    url: '/backup?sample=3000',
+    prepare: pressButtons('Back up now'),
+    text: 'Cancel',
+  },
   'restore-plan': {
     url: '/backup',
-    prepare: (app) => app.chooseFile('Restore from a file', 'test/fixtures/0000_create_tables/backup.footing'),
+    prepare: (app) =>
+      app.chooseFile('Restore from a file', 'test/fixtures/0000_create_tables/backup.footing'),
     text: 'Restore this backup?',
   },
-  'restore-refused': { url: '/backup', prepare: (app) => app.chooseFile('Restore from a file', 'package.json'), text: 'not a Footing backup' },
+  'restore-refused': {
+    url: '/backup',
+    prepare: (app) => app.chooseFile('Restore from a file', 'package.json'),
+    text: 'not a Footing backup',
+  },
   'database-error': { url: '/?fail=open', text: 'Your records did not open' },
   'render-error': { url: `/workface?${TOWER_JOB}&fail=render`, text: 'Something went wrong' },
 };
 
-export const SCREEN_STATES = { ...SELECTION_STATES, ...CHECK_STATES, ...RECORD_STATES, ...SETTINGS_STATES };
+export const SCREEN_STATES = {
+  ...SELECTION_STATES,
+  ...CHECK_STATES,
+  ...RECORD_STATES,
+  ...SETTINGS_STATES,
+};
 
 export async function showScreenState(app: AppDriver, state: ScreenState, appearance: string) {
   await app.page.clock.install({ time: '2027-01-09T09:54:00Z' });

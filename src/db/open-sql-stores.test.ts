@@ -1,6 +1,6 @@
+import { openSqlStores } from './open-sql-stores';
 import { buildJob } from '../../test/support/builders';
 import { createSqlJsDatabase, exportDatabase } from '../../test/support/sql-js';
-import { openSqlStores } from './open-sql-stores';
 
 async function createPopulatedDatabase() {
   const { sqlite, database } = await createSqlJsDatabase();

@@ -1,7 +1,7 @@
-import { buildInspection, buildJob, buildPhoto, buildTag } from '../../test/support/builders';
-import { createSqlJsDatabase } from '../../test/support/sql-js';
 import { openSqlStores } from './open-sql-stores';
 import type { JobFilter, JobStore } from './store-types';
+import { buildInspection, buildJob, buildPhoto, buildTag } from '../../test/support/builders';
+import { createSqlJsDatabase } from '../../test/support/sql-js';
 
 const NO_FILTER: JobFilter = { searchText: '', status: null, inDateAt: null };
 

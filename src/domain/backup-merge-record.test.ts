@@ -1,3 +1,5 @@
+import { mergeRecordCopies } from './backup-merge-record';
+import type { AccessTag, JobRecord, ReinspectionOutcome } from './record-types';
 import {
   buildGroundCheck,
   buildInspection,
@@ -7,8 +9,6 @@ import {
   buildRecord,
   buildTag,
 } from '../../test/support/builders';
-import { mergeRecordCopies } from './backup-merge-record';
-import type { AccessTag, JobRecord, ReinspectionOutcome } from './record-types';
 
 function buildTaggedRecord(overrides: Partial<AccessTag> = {}) {
   return buildRecord({

@@ -1,15 +1,5 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import {
-  buildInspection,
-  buildInspectionDraft,
-  buildJob,
-  buildOwnEquipment,
-  buildPhoto,
-  buildRecord,
-  buildTag,
-  TEST_TIME,
-} from '../../test/support/builders';
 import {
   createMergeContext,
   mergeRecordPair,
@@ -23,6 +13,16 @@ import {
   type Inspection,
   type JobRecord,
 } from './record-types';
+import {
+  buildInspection,
+  buildInspectionDraft,
+  buildJob,
+  buildOwnEquipment,
+  buildPhoto,
+  buildRecord,
+  buildTag,
+  TEST_TIME,
+} from '../../test/support/builders';
 
 const NEXT_DAY = TEST_TIME + 24 * 3_600_000;
 const readyRecord = buildRecord({

@@ -1,5 +1,6 @@
 import type { AccessMethod } from './catalogue-types';
 import { formatMass, joinParts } from './format';
+import { TYPICAL_FIGURES_NOTICE } from './labels';
 import type { InspectionAnswer, Inspector } from './record-types';
 
 export function formatLimits({ maxLoad_kg, maxWindSpeed_mps }: AccessMethod): string {
@@ -7,6 +8,12 @@ export function formatLimits({ maxLoad_kg, maxWindSpeed_mps }: AccessMethod): st
     formatMass(maxLoad_kg),
     maxWindSpeed_mps !== null && `wind ${maxWindSpeed_mps} m/s`,
   ]);
+}
+
+export function formatFigureSource({ ownEquipment }: AccessMethod): string {
+  return ownEquipment
+    ? joinParts(['Your equipment', ownEquipment.name, ownEquipment.equipmentId])
+    : TYPICAL_FIGURES_NOTICE;
 }
 
 export function formatHazards(hazardNames: string[]): string {

@@ -1,12 +1,12 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { ACCESS_METHODS, getMethod, SURFACES } from './catalogue';
+import { calculateGroundBearing } from './ground-bearing';
 import {
   methodArbitrary,
   PROPERTY_OPTIONS,
   surfaceArbitrary,
 } from '../../test/support/arbitraries';
-import { ACCESS_METHODS, getMethod, SURFACES } from './catalogue';
-import { calculateGroundBearing } from './ground-bearing';
 
 const podium = getMethod(ACCESS_METHODS, 'podium_step');
 const roughTerrainScissor = getMethod(ACCESS_METHODS, 'scissor_rough_terrain');

@@ -1,6 +1,6 @@
-import { buildJob } from '../../test/support/builders';
 import { ACCESS_METHODS, getMethod } from './catalogue';
 import { createGroundCheck } from './ground-check';
+import { buildJob } from '../../test/support/builders';
 
 const method = getMethod(ACCESS_METHODS, 'boom_lift');
 

@@ -1,6 +1,6 @@
-import { buildJob } from '../../test/support/builders';
 import { ACCESS_METHODS, getMethod } from './catalogue';
 import { checkHazards, listHazardNames, listSiteWarnings } from './hazard-rules';
+import { buildJob } from '../../test/support/builders';
 
 function listFindings(methodId, conditions) {
   return checkHazards(getMethod(ACCESS_METHODS, methodId), buildJob(conditions)).filter(Boolean);

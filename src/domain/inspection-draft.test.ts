@@ -1,4 +1,3 @@
-import { buildInspectionDraft, buildJob, TEST_TIME } from '../../test/support/builders';
 import { ACCESS_METHODS, getChecklist, getMethod } from './catalogue';
 import {
   answerItem,
@@ -9,6 +8,7 @@ import {
   listUnansweredItems,
   refreshInspectionDraft,
 } from './inspection-draft';
+import { buildInspectionDraft, buildJob, TEST_TIME } from '../../test/support/builders';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const tower = getMethod(ACCESS_METHODS, 'tower_narrow');

@@ -1,3 +1,5 @@
+import { ACCESS_METHODS, getMethod } from './catalogue';
+import { calculateValidUntil, getInspectionState } from './inspection-validity';
 import {
   buildInspection,
   buildInspectionDraft,
@@ -5,8 +7,6 @@ import {
   buildRecord,
   TEST_TIME,
 } from '../../test/support/builders';
-import { ACCESS_METHODS, getMethod } from './catalogue';
-import { calculateValidUntil, getInspectionState } from './inspection-validity';
 
 const SHIFT_MS = 12 * 60 * 60 * 1000;
 const podium = getMethod(ACCESS_METHODS, 'podium_step');

@@ -1,11 +1,11 @@
+import { ACCESS_METHODS, getChecklist, getMethod } from './catalogue';
+import { completeInspection, formatInspectionResult } from './inspection';
 import {
   buildInspection,
   buildInspectionDraft,
   buildJob,
   TEST_TIME,
 } from '../../test/support/builders';
-import { ACCESS_METHODS, getChecklist, getMethod } from './catalogue';
-import { completeInspection, formatInspectionResult } from './inspection';
 
 const HOUR_MS = 60 * 60 * 1000;
 const inspector = { name: 'Sam Reid', position: 'Site supervisor', company: 'Reid & Sons' };

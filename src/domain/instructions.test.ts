@@ -1,6 +1,6 @@
-import { buildJob } from '../../test/support/builders';
 import { ACCESS_METHODS, getMethod } from './catalogue';
 import { getSetUpHeight, listInstructions } from './instructions';
+import { buildJob } from '../../test/support/builders';
 
 function joinInstructions(method, conditions) {
   return listInstructions(method, buildJob(conditions)).join('\n');

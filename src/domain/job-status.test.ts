@@ -1,3 +1,6 @@
+import { ACCESS_METHODS } from './catalogue';
+import { demoteIfUnqualified, evaluateStatus, listReadinessBlockers } from './job-status';
+import { resolveMethods } from './own-equipment';
 import {
   buildGroundCheck,
   buildInspection,
@@ -5,9 +8,6 @@ import {
   buildRecord,
   TEST_TIME,
 } from '../../test/support/builders';
-import { ACCESS_METHODS } from './catalogue';
-import { demoteIfUnqualified, evaluateStatus, listReadinessBlockers } from './job-status';
-import { resolveMethods } from './own-equipment';
 
 const SHIFT_MS = 12 * 60 * 60 * 1000;
 const context = { methods: ACCESS_METHODS, now: TEST_TIME };

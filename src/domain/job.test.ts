@@ -1,5 +1,5 @@
-import { buildJob, buildJobInput, TEST_TIME } from '../../test/support/builders';
 import { createDraftJob, editJob, markUpdated } from './job';
+import { buildJob, buildJobInput, TEST_TIME } from '../../test/support/builders';
 
 const now = TEST_TIME + 60_000;
 

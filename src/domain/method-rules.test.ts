@@ -1,4 +1,3 @@
-import { buildInspection, buildJob } from '../../test/support/builders';
 import { ACCESS_METHODS, getMethod } from './catalogue';
 import {
   checkDuration,
@@ -12,6 +11,7 @@ import {
   checkTowerRatio,
   describeSuitability,
 } from './method-rules';
+import { buildInspection, buildJob } from '../../test/support/builders';
 
 /** Returns the finding as "flag: reason", or null. */
 function applyRule(rule, methodId, conditions, figures = {}) {

@@ -1,7 +1,7 @@
-import { buildInspection, buildJob } from '../../test/support/builders';
 import { ACCESS_METHODS } from './catalogue';
 import { getNoMethodAdvice } from './no-method-advice';
 import { rankMethods } from './ranking';
+import { buildInspection, buildJob } from '../../test/support/builders';
 
 function getAdvice(conditions, inspections = []) {
   const job = buildJob(conditions);

@@ -1,12 +1,12 @@
+import { ACCESS_METHODS, getMethod } from './catalogue';
+import { hasSameFigures, resolveMethods } from './own-equipment';
+import { assessJobGround, evaluateMethod } from './ranking';
 import {
   buildGroundCheck,
   buildJob,
   buildOwnEquipment,
   buildRecord,
 } from '../../test/support/builders';
-import { ACCESS_METHODS, getMethod } from './catalogue';
-import { hasSameFigures, resolveMethods } from './own-equipment';
-import { assessJobGround, evaluateMethod } from './ranking';
 
 function resolveMethod(methodId, figures) {
   const record = { methodId, revisionId: 'revision-1', equipment: buildOwnEquipment(figures) };

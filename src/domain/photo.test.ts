@@ -1,5 +1,5 @@
-import { buildJob, buildPhoto, buildRecord } from '../../test/support/builders';
 import { formatPhotoCaveats, listMethodPhotos } from './photo';
+import { buildJob, buildPhoto, buildRecord } from '../../test/support/builders';
 
 describe('listMethodPhotos', () => {
   it('returns only the photos of methodId', () => {

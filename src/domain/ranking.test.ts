@@ -1,15 +1,15 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { ACCESS_METHODS, getMethod, SURFACES } from './catalogue';
+import { DUTIES } from './catalogue-types';
+import { compareFlags } from './flags';
+import { evaluateMethod, rankMethods } from './ranking';
 import {
   hazardArbitrary,
   PROPERTY_OPTIONS,
   setDownArbitrary,
 } from '../../test/support/arbitraries';
 import { buildGroundCheck, buildInspection, buildJob } from '../../test/support/builders';
-import { ACCESS_METHODS, getMethod, SURFACES } from './catalogue';
-import { DUTIES } from './catalogue-types';
-import { compareFlags } from './flags';
-import { evaluateMethod, rankMethods } from './ranking';
 
 function rankJob(conditions, overrides = {}) {
   return rankMethods({

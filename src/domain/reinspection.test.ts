@@ -1,5 +1,5 @@
-import { buildInspection, buildTag, TEST_TIME } from '../../test/support/builders';
 import { listReinspectionFailures, recordReinspectionResult, supersedeTag } from './reinspection';
+import { buildInspection, buildTag, TEST_TIME } from '../../test/support/builders';
 
 const failedInspection = buildInspection({ result: 'Fail', startedAt: TEST_TIME + 1000 });
 

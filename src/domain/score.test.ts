@@ -1,6 +1,6 @@
-import { buildJob } from '../../test/support/builders';
 import { ACCESS_METHODS, getMethod } from './catalogue';
 import { calculateScore } from './score';
+import { buildJob } from '../../test/support/builders';
 
 /** The defaults incur no penalty: the wide tower at its 10 m outdoor limit. */
 function calculateTowerScore({

@@ -1,3 +1,5 @@
+import { ACCESS_METHODS } from './catalogue';
+import { getJobSummary, summariseSetDown } from './set-down-summary';
 import {
   buildGroundCheck,
   buildInspection,
@@ -5,8 +7,6 @@ import {
   buildRecord,
   buildTag,
 } from '../../test/support/builders';
-import { ACCESS_METHODS } from './catalogue';
-import { getJobSummary, summariseSetDown } from './set-down-summary';
 
 function summariseMethod(methodId, recordFields) {
   return summariseSetDown(buildRecord(recordFields), methodId, ACCESS_METHODS);

@@ -1,3 +1,5 @@
+import { ACCESS_METHODS } from './catalogue';
+import { createTag, formatTagReference, getTagState } from './tag';
 import {
   buildInspection,
   buildJob,
@@ -5,8 +7,6 @@ import {
   buildTag,
   TEST_TIME,
 } from '../../test/support/builders';
-import { ACCESS_METHODS } from './catalogue';
-import { createTag, formatTagReference, getTagState } from './tag';
 
 const SHIFT_MS = 12 * 60 * 60 * 1000;
 

@@ -7,7 +7,7 @@ export const MAX_NOTE_LENGTH = 200;
 
 /** Zero-width space, direction marks and word joiner, which pasted text can carry. */
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
-// eslint-disable-next-line no-control-regex -- NUL truncates a string in SQLite
+
 const WHITESPACE_AND_CONTROLS = /[\s\u0000-\u001F\u007F]+/g;
 
 /** One line, with single spaces, composed accents and no invisible characters. */

@@ -1,8 +1,8 @@
-import { GeistMono_500Medium } from '@expo-google-fonts/geist-mono/500Medium';
 import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular';
 import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
+import { GeistMono_500Medium } from '@expo-google-fonts/geist-mono/500Medium';
 
 import { FONT_FAMILIES } from './tokens';
 

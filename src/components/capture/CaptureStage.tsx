@@ -5,8 +5,8 @@ import type { CaptureOptions, TemporaryImage } from '@/lib/services';
 import { useServices } from '@/lib/services-context';
 import { PALETTES } from '@/theme/tokens';
 
-import { useLayoutSize } from '../ui/use-layout-size';
 import { CaptureImageContext } from './CaptureImage';
+import { useLayoutSize } from '../ui/use-layout-size';
 
 const CAPTURE_TIMEOUT_MS = 30_000;
 const OFFSCREEN_LEFT = -10_000;

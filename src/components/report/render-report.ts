@@ -2,11 +2,11 @@ import { formatDateTime } from '@/domain/format-date';
 import { DISCLAIMER, FLAG_LABELS } from '@/domain/labels';
 import { BANNER_COLORS } from '@/theme/tokens';
 
-import { EQUIPMENT_ICON_PATHS } from '../equipment/icon-paths';
 import { html, type Html } from './html';
 import { renderChecklist, renderGround, renderMethod, renderParticulars } from './report-sections';
 import { renderStyles } from './report-styles';
 import type { ReportInput, ReportPhoto } from './report-types';
+import { EQUIPMENT_ICON_PATHS } from '../equipment/icon-paths';
 
 const PHOTOS_PER_ROW = 2;
 

@@ -2,18 +2,13 @@ import { formatFinding, formatMetres, joinParts } from '@/domain/format';
 import { formatDateTime } from '@/domain/format-date';
 import {
   formatFailedAnswer,
+  formatFigureSource,
   formatHazards,
   formatInspector,
   formatLimits,
 } from '@/domain/format-summary';
 import { formatInspectionResult, listAnswers } from '@/domain/inspection';
-import {
-  ANSWER_LABELS,
-  FLAG_LABELS,
-  getDurationLabel,
-  getLocationLabel,
-  TYPICAL_FIGURES_NOTICE,
-} from '@/domain/labels';
+import { ANSWER_LABELS, FLAG_LABELS, getDurationLabel, getLocationLabel } from '@/domain/labels';
 import type { Inspection, SetDownSummary } from '@/domain/record-types';
 import type { Flag } from '@/domain/verdict-types';
 
@@ -101,10 +96,7 @@ export function renderMethod({ job, summary }: ReportSubject): Html {
       ['Method', html`${method.name}, assessed as ${renderFlag(verdict.flag)}`],
       ...listRows('Reasons', verdict.findings.map(formatFinding)),
       ['Limits', formatLimits(method)],
-      [
-        'Figures',
-        method.ownEquipment ? 'Your equipment, as entered from its plate.' : TYPICAL_FIGURES_NOTICE,
-      ],
+      ['Figures', formatFigureSource(method)],
       ...listRows(
         'Ranked above it',
         alternatives.length > 0 ? alternatives : ['None: it ranked first.'],

@@ -2,8 +2,8 @@ import { joinParts } from '@/domain/format';
 import { formatDateTime } from '@/domain/format-date';
 import { formatPhotoCaveats, listMethodPhotos } from '@/domain/photo';
 import type { JobRecord } from '@/domain/record-types';
-import { formatSharedFileName } from '@/lib/shared-file-name';
 import type { AppServices } from '@/lib/services';
+import { formatSharedFileName } from '@/lib/shared-file-name';
 import { FONT_ASSETS } from '@/theme/fonts';
 import { FONT_FAMILIES } from '@/theme/tokens';
 

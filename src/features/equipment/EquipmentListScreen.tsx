@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { joinParts } from '@/domain/format';
+import { formatFigureSource } from '@/domain/format-summary';
 import { getEquipmentRoute } from '@/lib/routes';
 import { useAppState } from '@/state/hooks/use-app-store';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -23,24 +23,20 @@ export function EquipmentListScreen(): ReactNode {
         for that method.
       </Text>
       <RowsCard>
-        {methods.map(({ id, name, ownEquipment }) => (
+        {methods.map((method) => (
           <ListRow
-            key={id}
+            key={method.id}
             leading={
               <EquipmentIcon
-                methodId={id}
+                methodId={method.id}
                 size={30}
-                color={ownEquipment ? palette.accent : palette.primary}
+                color={method.ownEquipment ? palette.accent : palette.primary}
               />
             }
-            title={name}
-            description={
-              ownEquipment
-                ? joinParts(['Your equipment', ownEquipment.name, ownEquipment.equipmentId])
-                : 'Typical figures'
-            }
+            title={method.name}
+            description={method.ownEquipment ? formatFigureSource(method) : 'Typical figures'}
             trailingIcon={ChevronRightIcon}
-            onPress={() => router.navigate(getEquipmentRoute(id))}
+            onPress={() => router.navigate(getEquipmentRoute(method.id))}
           />
         ))}
       </RowsCard>

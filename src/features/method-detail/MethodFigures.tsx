@@ -23,14 +23,14 @@ export function MethodFigures({
 
   return (
     <View className="flex-row flex-wrap gap-y-3 py-1">
-      {figures.map(({ label, value, unit }) => (
+      {figures.map(({ label, value, unit, placeholder = 'Does not apply' }) => (
         <View key={label} accessible style={{ width: `${Math.floor(100 / columnCount)}%` }}>
           <Text variant="small" tone="muted">
             {label}
           </Text>
           {value === null ? (
             <Text variant="small" tone="faint" className="py-[3px] pr-2">
-              Does not apply
+              {placeholder}
             </Text>
           ) : (
             <Text variant="section" style={TABULAR_FIGURES}>

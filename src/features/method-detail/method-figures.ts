@@ -9,6 +9,8 @@ export interface MethodFigure {
   /** null where the figure does not apply to the method. */
   value: string | null;
   unit: string;
+  /** Shown in place of a null `value`, where "Does not apply" would mislead. */
+  placeholder?: string;
 }
 
 function getBaseToHeightFigure(method: AccessMethod, job: JobConditions): MethodFigure {
@@ -48,6 +50,7 @@ export function listMethodFigures(
       label: 'Wind limit',
       value: maxWindSpeed_mps === null ? null : formatNumber(maxWindSpeed_mps),
       unit: 'm/s',
+      placeholder: 'None stated',
     },
     { label: 'Base width', value: formatNumber(footprint_m.w), unit: 'm' },
   ];

@@ -21,8 +21,8 @@ import { listReadinessBlockers } from '@/domain/job-status';
 import type { JobRecord, JobStatus } from '@/domain/record-types';
 import { getGroundRoute, getInspectionRoute, getTagRoute, getWorkfaceRoute } from '@/lib/routes';
 import { useCommand } from '@/lib/use-command';
-import { useRuleContext } from '@/state/hooks/use-rule-context';
 import { useActions } from '@/state/hooks/use-app-store';
+import { useRuleContext } from '@/state/hooks/use-rule-context';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 
 const STEP_ICONS: Record<JobStep, IconComponent> = {

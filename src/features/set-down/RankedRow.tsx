@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { EquipmentIcon } from '@/components/equipment/EquipmentIcon';
 import { FLAG_STYLES } from '@/components/flag-styles';
@@ -13,6 +13,9 @@ import { joinParts } from '@/domain/format';
 import type { Flag } from '@/domain/verdict-types';
 import { getMethodRoute } from '@/lib/routes';
 import { usePalette } from '@/theme/ThemeProvider';
+
+/** Below this width, in dp at the system font size, the flag goes under the text. */
+const MIN_WIDTH_FOR_TRAILING_FLAG = 350;
 
 /** Primitive props, so that a re-rank renders only the rows that it changes. */
 interface RankedRowProps {
@@ -35,6 +38,9 @@ export const RankedRow = memo(function RankedRow({
   isChosen,
 }: RankedRowProps): ReactNode {
   const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_FLAG;
+  const flagPill = <Pill {...FLAG_STYLES[flag]} />;
   const tone = isExcluded ? 'faint' : 'primary';
   const marker = joinParts([isChosen && 'Selected', method.ownEquipment && 'Your equipment']);
   const reasonText = otherReasonCount > 0 ? `${reason} (+${otherReasonCount})` : reason;
@@ -45,7 +51,7 @@ export const RankedRow = memo(function RankedRow({
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => router.navigate(getMethodRoute(method.id))}
       className={clsx(
-        'min-h-16 flex-row items-center gap-2 border-t border-divider py-2 pl-2 pr-3',
+        'min-h-16 flex-row items-center gap-1.5 border-t border-divider py-2.5 pl-1.5 pr-2.5',
         isChosen ? 'bg-accent/10' : 'bg-accent/0',
       )}
     >
@@ -59,16 +65,15 @@ export const RankedRow = memo(function RankedRow({
             {marker}
           </Text>
         )}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="strong" tone={tone} className={clsx(isExcluded && 'line-through')}>
-            {method.name}
-          </Text>
-          <Pill {...FLAG_STYLES[flag]} />
-        </View>
+        <Text variant="strong" tone={tone} className={clsx(isExcluded && 'line-through')}>
+          {method.name}
+        </Text>
         <Text variant="small" tone="muted">
           {reasonText}
         </Text>
+        {isNarrow && <View className="mt-1 flex-row">{flagPill}</View>}
       </View>
+      {!isNarrow && flagPill}
     </Touchable>
   );
 });

@@ -46,7 +46,7 @@ export function AboutScreen(): ReactNode {
         </Card>
       ))}
       <Text variant="small" tone="muted" className="text-center">
-        Geist fonts: SIL Open Font License. Iconoir icons: MIT licence.
+        Geist fonts: SIL Open Font License.{'\n'}Iconoir icons: MIT License.
       </Text>
     </Screen>
   );

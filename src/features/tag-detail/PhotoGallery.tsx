@@ -30,7 +30,7 @@ function PlaceholderTile({ icon, message, actionLabel, onPress }: PlaceholderTil
     <Touchable
       onPress={onPress}
       style={TILE_STYLE}
-      className="min-h-32 items-center justify-center gap-1 rounded-card border border-dashed border-inputBorder p-2"
+      className="min-h-40 items-center justify-center gap-1 rounded-card border border-dashed border-inputBorder p-2"
     >
       <Icon icon={icon} size={28} tone="muted" />
       {message !== undefined && (
@@ -75,7 +75,11 @@ function PhotoTile({
           style={TILE_STYLE}
           className="overflow-hidden rounded-card border border-border"
         >
-          <Image source={{ uri: files.getUri(photo.thumbnailFileName) }} className="h-[126px]" />
+          <Image
+            source={{ uri: files.getUri(photo.thumbnailFileName) }}
+            resizeMode="contain"
+            className="h-[158px]"
+          />
         </Touchable>
       )}
       <Text variant="small" tone="muted">

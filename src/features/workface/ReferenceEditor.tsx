@@ -1,6 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
 import type { PhotoSize, Point, ReferenceLine } from '@/domain/photo-scale';
 
@@ -26,18 +27,18 @@ export function ReferenceEditor({
   displayScale,
   onChange,
 }: ReferenceEditorProps): ReactNode {
-  const dragRef = useRef<LineDrag | null>(null);
+  const activeDrag = useSharedValue<LineDrag | null>(null);
 
   function convertToPhotoPoint({ x, y }: Point): Point {
     return { x: x / displayScale, y: y / displayScale };
   }
 
   function handleBegin(touch: Point): void {
-    dragRef.current = startLineDrag(line, convertToPhotoPoint(touch), HANDLE_RADIUS / displayScale);
+    activeDrag.set(startLineDrag(line, convertToPhotoPoint(touch), HANDLE_RADIUS / displayScale));
   }
 
   function handleUpdate(touch: Point): void {
-    const drag = dragRef.current;
+    const drag = activeDrag.get();
     if (drag) onChange(moveLineEnd(drag, convertToPhotoPoint(touch), photo), drag.movedEnd);
   }
 

@@ -1,3 +1,5 @@
+import { BACKUP_LIMITS } from './backup-limits';
+import { createBackup } from './create-backup';
 import {
   createBackupBytes,
   createDevice,
@@ -8,8 +10,6 @@ import {
   TASK_OPTIONS,
 } from '../../../test/support/backup-device';
 import { TEST_TIME } from '../../../test/support/builders';
-import { BACKUP_LIMITS } from './backup-limits';
-import { createBackup } from './create-backup';
 
 it('shares one file named after the local time', async () => {
   const device = await createSampleDevice();

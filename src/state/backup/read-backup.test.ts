@@ -1,5 +1,8 @@
 import { saveManifest } from '@/db/backup-database';
 
+import { calculateRowChecksum } from './backup-checksums';
+import { getBackupErrorMessage, type BackupErrorCode } from './backup-error';
+import { BACKUP_LIMITS } from './backup-limits';
 import { createFakeBackupFiles } from '../../../test/fakes/fake-backup-files';
 import {
   createBackupBytes,
@@ -10,9 +13,6 @@ import {
   TASK_OPTIONS,
 } from '../../../test/support/backup-device';
 import { createSqlJsDatabase } from '../../../test/support/sql-js';
-import { calculateRowChecksum } from './backup-checksums';
-import { getBackupErrorMessage, type BackupErrorCode } from './backup-error';
-import { BACKUP_LIMITS } from './backup-limits';
 
 let backupBytes: Uint8Array;
 

@@ -1,5 +1,7 @@
 import { deletePendingFiles } from '@/state/file-storage';
 
+import type { TaskOptions } from './backup-task';
+import { applyRestore } from './restore-backup';
 import {
   createBackupBytes,
   createDevice,
@@ -12,8 +14,6 @@ import {
   TASK_OPTIONS,
 } from '../../../test/support/backup-device';
 import { buildJob, buildPhoto } from '../../../test/support/builders';
-import type { TaskOptions } from './backup-task';
-import { applyRestore } from './restore-backup';
 
 let backupBytes: Uint8Array;
 let stateBefore: unknown;

@@ -1,3 +1,4 @@
+import { applyRestore, discardRestore, planRestore } from './restore-backup';
 import { createSampleFile } from '../../../test/fixtures/sample-data';
 import {
   createBackupBytes,
@@ -9,7 +10,6 @@ import {
   TASK_OPTIONS,
 } from '../../../test/support/backup-device';
 import { buildInspection, buildJob, TEST_TIME } from '../../../test/support/builders';
-import { applyRestore, discardRestore, planRestore } from './restore-backup';
 
 let backupBytes: Uint8Array;
 

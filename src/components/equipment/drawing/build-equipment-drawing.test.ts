@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ACCESS_METHODS, getMethod } from '@/domain/catalogue';
 import type { MethodId } from '@/domain/catalogue-types';

@@ -1,6 +1,6 @@
+import type { Projection } from '@/components/equipment/drawing/drawing-types';
 import { formatMetres } from '@/domain/format';
 
-import type { Projection } from '@/components/equipment/drawing/drawing-types';
 import { createCaption, createValue, measureLabelWidth, type Annotation } from './labels';
 
 const BASE_DIMENSION = { lineOffset: 10, tickHalfLength: 4, baselineOffset: 28, wordGap: 6 };

@@ -1,7 +1,6 @@
+import type { EquipmentDrawing } from '@/components/equipment/drawing/drawing-types';
 import type { AccessMethod } from '@/domain/catalogue-types';
 import { formatExactMetres, formatMetres } from '@/domain/format';
-
-import type { EquipmentDrawing } from '@/components/equipment/drawing/drawing-types';
 
 /** Returns the text alternative of a scale drawing: every dimension that it shows. */
 export function describeDrawing(

@@ -1,6 +1,6 @@
+import type { EquipmentDrawing, Projection } from '@/components/equipment/drawing/drawing-types';
 import { formatExactMetres } from '@/domain/format';
 
-import type { EquipmentDrawing, Projection } from '@/components/equipment/drawing/drawing-types';
 import {
   createCaption,
   createValue,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildEquipmentDrawing } from '@/components/equipment/drawing/build-equipment-drawing';
 import { ACCESS_METHODS, getMethod } from '@/domain/catalogue';

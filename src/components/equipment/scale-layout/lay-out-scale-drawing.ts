@@ -1,6 +1,3 @@
-import type { AccessMethod } from '@/domain/catalogue-types';
-import { formatMetres } from '@/domain/format';
-
 import type { EquipmentDrawing, Projection } from '@/components/equipment/drawing/drawing-types';
 import { formatPathData } from '@/components/equipment/drawing/path-data';
 import {
@@ -8,6 +5,9 @@ import {
   PERSON_SHAPE,
   PERSON_WIDTH_M,
 } from '@/components/equipment/drawing/person';
+import type { AccessMethod } from '@/domain/catalogue-types';
+import { formatMetres } from '@/domain/format';
+
 import { layOutBaseDimension, layOutPitchArc } from './base-annotations';
 import { layOutHeightAxis, listLevels, measureAxisWidth } from './height-axis';
 import { createCaption, measureLabelWidth, type Label } from './labels';

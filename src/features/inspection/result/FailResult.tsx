@@ -103,7 +103,7 @@ export function FailResult({
       <ResultBanner
         state="DoNotUse"
         title="Do not use"
-        message={`${joinParts([methodName, inspection.equipmentId])} failed its inspection. Keep everyone off it.`}
+        message={`${joinParts([methodName, inspection.equipmentId])}\nIt failed. Keep everyone off it.`}
       />
       <AnswerList
         title="What failed"

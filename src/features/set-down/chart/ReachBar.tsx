@@ -24,6 +24,8 @@ const ICON_GRID_SIZE = 24;
 const MAX_BAR_WIDTH = 22;
 const CORNER_RADIUS = 4;
 const LABEL_GAP = 6;
+/** Keeps the labels of the low methods clear of the rule at the heights where they matter. */
+const LOWEST_LABEL_Y = convertHeightToY(4.5);
 /** Mean advance of Geist at 12 dp, to estimate whether a label fits above its bar. */
 const CHARACTER_WIDTH = 6.2;
 
@@ -54,7 +56,9 @@ export const ReachBar = memo(function ReachBar({
 
   const labelLength = method.shortName.length * CHARACTER_WIDTH;
   const isLabelInside = top - LABEL_GAP < labelLength;
-  const labelBottom = isLabelInside ? top + LABEL_GAP + labelLength : top - LABEL_GAP;
+  const labelBottom = isLabelInside
+    ? top + LABEL_GAP + labelLength
+    : Math.min(top, LOWEST_LABEL_Y) - LABEL_GAP;
   const iconSize = Math.min(columnWidth - 3, MAX_BAR_WIDTH);
 
   return (
