@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -27,9 +28,11 @@ function ThemedPage({
   themeName: ThemeName;
   children: ReactNode;
 }): ReactNode {
+  const barContentStyle = themeName === 'dark' ? 'light' : 'dark';
   return (
     <ThemeProvider themeName={themeName} className="flex-1 bg-page">
-      <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       <DialogHost>{children}</DialogHost>
     </ThemeProvider>
   );

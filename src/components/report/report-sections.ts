@@ -9,7 +9,7 @@ import {
 } from '@/domain/format-summary';
 import { formatInspectionResult, listAnswers } from '@/domain/inspection';
 import { ANSWER_LABELS, FLAG_LABELS, getDurationLabel, getLocationLabel } from '@/domain/labels';
-import type { Inspection, SetDownSummary } from '@/domain/record-types';
+import type { Inspection, InspectionAnswer, SetDownSummary } from '@/domain/record-types';
 import type { Flag } from '@/domain/verdict-types';
 
 import { listGroundWorking } from './ground-working';
@@ -108,10 +108,7 @@ export function renderGround(summary: SetDownSummary): Html {
   const { flag, findings } = summary.ground;
   return html`<section class="unbroken">
     <h2>Ground calculation</h2>
-    <table>
-      <col />
-      <col />
-      <col style="width: 18%" />
+    <table class="results">
       ${listGroundWorking(summary).map(
         ([quantity, working, result]) =>
           html`<tr>
@@ -129,25 +126,20 @@ export function renderGround(summary: SetDownSummary): Html {
   </section>`;
 }
 
+function renderAnswer({ text, value, note }: InspectionAnswer, index: number): Html {
+  return html`<tr>
+    <td>${index + 1}</td>
+    <td>
+      ${text}
+      <div class="secondary">${note}</div>
+    </td>
+    <td><strong class="${value}">${ANSWER_LABELS[value]}</strong></td>
+  </tr>`;
+}
+
 export function renderChecklist(inspection: Inspection): Html {
   return html`<h2>Checklist: ${formatInspectionResult(inspection)}</h2>
-    <table>
-      <thead>
-        <tr>
-          <th style="width: 5%">No.</th>
-          <th style="width: 50%">Item</th>
-          <th style="width: 9%">Answer</th>
-          <th>Note</th>
-        </tr>
-      </thead>
-      ${inspection.answers.map(
-        ({ text, value, note }, index) =>
-          html`<tr>
-            <td>${index + 1}</td>
-            <td>${text}</td>
-            <td><strong class="${value}">${ANSWER_LABELS[value]}</strong></td>
-            <td>${note}</td>
-          </tr>`,
-      )}
+    <table class="results numbered">
+      ${inspection.answers.map(renderAnswer)}
     </table>`;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
-import { getTintStyle } from '@/theme/color';
+import { getOpaqueTintStyle } from '@/theme/color';
 import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
@@ -24,7 +24,7 @@ function renderCheckIcon(): ReactNode {
 export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   const palette = usePalette();
   const surfaceColors = isSelected
-    ? getTintStyle(palette.accent)
+    ? getOpaqueTintStyle(palette.accent, palette.card)
     : { backgroundColor: palette.card, borderColor: palette.border };
   return (
     <PaperChip

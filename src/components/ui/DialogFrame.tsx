@@ -1,9 +1,16 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/theme/ThemeProvider';
 import { RADII } from '@/theme/tokens';
+
+const MAX_WIDTH = 440;
+const SCREEN_MARGIN = 16;
+
+/** Receives 1 when a dialog opens and -1 when it closes. */
+export const DialogCountContext = createContext<(change: number) => void>(() => undefined);
 
 interface DialogFrameProps {
   /** Read by screen readers. */
@@ -15,13 +22,26 @@ interface DialogFrameProps {
 /** Open while mounted. The backdrop and Android's back button dismiss it. */
 export function DialogFrame({ label, onDismiss, children }: DialogFrameProps): ReactNode {
   const palette = usePalette();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  const changeDialogCount = use(DialogCountContext);
+  useEffect(() => {
+    changeDialogCount(1);
+    return () => changeDialogCount(-1);
+  }, [changeDialogCount]);
+
+  // Not percentages: on iOS, Paper would resolve them against the dialog's own wrapper.
+  const surfaceStyle = {
+    width: Math.min(MAX_WIDTH, width - 2 * SCREEN_MARGIN),
+    maxHeight: height - insets.top - insets.bottom - 2 * SCREEN_MARGIN,
+    backgroundColor: palette.card,
+    borderColor: palette.border,
+  };
+
   return (
     <Portal>
-      <Dialog
-        visible
-        onDismiss={onDismiss}
-        style={[styles.dialog, { backgroundColor: palette.card, borderColor: palette.border }]}
-      >
+      <Dialog visible onDismiss={onDismiss} style={[styles.surface, surfaceStyle]}>
         <View role="dialog" aria-label={label} style={styles.content}>
           {children}
         </View>
@@ -31,11 +51,8 @@ export function DialogFrame({ label, onDismiss, children }: DialogFrameProps): R
 }
 
 const styles = StyleSheet.create({
-  dialog: {
+  surface: {
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: 440,
-    maxHeight: '92%',
     marginHorizontal: 0,
     marginVertical: 0,
     borderWidth: 1,

@@ -1,9 +1,9 @@
-import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useReducer, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { Button, type ButtonVariant } from './Button';
-import { DialogFrame } from './DialogFrame';
+import { DialogCountContext, DialogFrame } from './DialogFrame';
 import { Text } from './Text';
 
 export interface ConfirmOptions {
@@ -34,6 +34,10 @@ export function useConfirm(): RequestConfirmation {
 /** Shows its descendants' dialogs. A native modal covers the root host, so it needs its own. */
 export function DialogHost({ children }: { children: ReactNode }): ReactNode {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const [dialogCount, changeDialogCount] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
 
   const requestConfirmation = useCallback<RequestConfirmation>((options) => {
     Keyboard.dismiss();
@@ -47,30 +51,35 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      <Portal.Host>
-        <View aria-hidden={request !== null} collapsable={false} className="flex-1">
-          {children}
-        </View>
-        {request && (
-          <DialogFrame label={request.title} onDismiss={() => closeDialog(false)}>
-            <ScrollView tabIndex={0} contentContainerClassName="gap-2 px-5 pt-6">
-              <Text role="heading" variant="section">
-                {request.title}
-              </Text>
-              <Text tone="body">{request.message}</Text>
-              {request.details}
-            </ScrollView>
-            <View className="gap-2 p-5">
-              <Button
-                variant={request.confirmVariant ?? 'primary'}
-                label={request.confirmLabel}
-                onPress={() => closeDialog(true)}
-              />
-              <Button label={request.cancelLabel ?? 'Cancel'} onPress={() => closeDialog(false)} />
-            </View>
-          </DialogFrame>
-        )}
-      </Portal.Host>
+      <DialogCountContext value={changeDialogCount}>
+        <Portal.Host>
+          <View aria-hidden={dialogCount > 0} collapsable={false} className="flex-1">
+            {children}
+          </View>
+          {request && (
+            <DialogFrame label={request.title} onDismiss={() => closeDialog(false)}>
+              <ScrollView tabIndex={0} contentContainerClassName="gap-2 px-5 pt-6">
+                <Text role="heading" variant="section">
+                  {request.title}
+                </Text>
+                <Text tone="body">{request.message}</Text>
+                {request.details}
+              </ScrollView>
+              <View className="gap-2 p-5">
+                <Button
+                  variant={request.confirmVariant ?? 'primary'}
+                  label={request.confirmLabel}
+                  onPress={() => closeDialog(true)}
+                />
+                <Button
+                  label={request.cancelLabel ?? 'Cancel'}
+                  onPress={() => closeDialog(false)}
+                />
+              </View>
+            </DialogFrame>
+          )}
+        </Portal.Host>
+      </DialogCountContext>
     </ConfirmContext>
   );
 }

@@ -2,10 +2,9 @@ import { clsx } from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { usePalette, useThemeName } from '@/theme/ThemeProvider';
-
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
+import { useInputTheme } from './use-input-theme';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -30,8 +29,7 @@ export function Input({
   onBlur,
   ...inputProps
 }: InputProps): ReactNode {
-  const palette = usePalette();
-  const themeName = useThemeName();
+  const themeProps = useInputTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -44,9 +42,7 @@ export function Input({
       <TextInput
         aria-label={label}
         className="min-h-12 min-w-0 flex-1 px-0 py-3 font-regular text-[16px] text-primary outline-none"
-        placeholderTextColor={palette.faint}
-        cursorColor={palette.accent}
-        keyboardAppearance={themeName === 'dark' ? 'dark' : 'light'}
+        {...themeProps}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onFocus={() => setIsFocused(true)}

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
-import { usePalette } from '@/theme/ThemeProvider';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 
 import { getTextClassName, TABULAR_FIGURES, Text } from './Text';
+import { useInputTheme } from './use-input-theme';
 
 interface QuantityInputProps extends Pick<TextInputProps, 'onChangeText' | 'onBlur' | 'readOnly'> {
   /** Read by screen readers. */
@@ -16,7 +16,14 @@ interface QuantityInputProps extends Pick<TextInputProps, 'onChangeText' | 'onBl
 
 /** A large figure that can be typed over, followed by its unit. */
 export function QuantityInput({ label, unit, ...inputProps }: QuantityInputProps): ReactNode {
-  const palette = usePalette();
+  const themeProps = useInputTheme();
+  const inputRef = useRef<TextInput>(null);
+  // Android's `selectTextOnFocus` selects again after the first keystroke, so "12" would become "2".
+  const selectionProps: TextInputProps =
+    Platform.OS === 'android'
+      ? { onFocus: () => inputRef.current?.setSelection(0, inputProps.value.length) }
+      : { selectTextOnFocus: true };
+
   return (
     <View className="flex-row items-end gap-1">
       <View
@@ -36,6 +43,7 @@ export function QuantityInput({ label, unit, ...inputProps }: QuantityInputProps
           {inputProps.value}
         </Text>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           className={clsx(
             getTextClassName('display', 'primary'),
@@ -44,8 +52,8 @@ export function QuantityInput({ label, unit, ...inputProps }: QuantityInputProps
           style={TABULAR_FIGURES}
           inputMode="decimal"
           returnKeyType="done"
-          selectTextOnFocus
-          cursorColor={palette.accent}
+          {...themeProps}
+          {...selectionProps}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           {...inputProps}
         />

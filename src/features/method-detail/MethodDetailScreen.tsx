@@ -1,22 +1,19 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FindingList } from '@/components/FindingList';
 import { FLAG_STYLES } from '@/components/flag-styles';
-import { Button } from '@/components/ui/Button';
-import { WrenchIcon } from '@/components/ui/icons';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { UnknownRoute } from '@/components/UnknownRoute';
 import { getMethod } from '@/domain/catalogue';
 import { formatDecimal, formatExactMetres } from '@/domain/format';
-import { formatFigureSource } from '@/domain/format-summary';
 import { listInstructions } from '@/domain/instructions';
 import { rankMethods } from '@/domain/ranking';
-import { getEquipmentRoute } from '@/lib/routes';
 import { useAppState } from '@/state/hooks/use-app-store';
 
+import { FigureSource } from './FigureSource';
 import { InstructionList } from './InstructionList';
 import { MethodActions } from './MethodActions';
 import { MethodDrawing } from './MethodDrawing';
@@ -50,15 +47,8 @@ export function MethodDetailScreen(): ReactNode {
       <FindingList findings={verdict.findings} />
       <MethodDrawing method={method} job={job} />
       <MethodFigures method={method} record={record} />
-      <Text variant="small" tone={method.ownEquipment ? 'accent' : 'muted'}>
-        {formatFigureSource(method)}
-      </Text>
+      <FigureSource method={method} />
       <InstructionList instructions={listInstructions(method, job)} />
-      <Button
-        icon={WrenchIcon}
-        label={method.ownEquipment ? 'Edit your figures' : 'Enter your own figures'}
-        onPress={() => router.replace(getEquipmentRoute(method.id))}
-      />
     </Sheet>
   );
 }

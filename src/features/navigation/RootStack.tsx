@@ -28,6 +28,8 @@ export function RootStack(): ReactNode {
             contentStyle: { backgroundColor: 'transparent' },
           }}
         />
+        {/* iOS 26 goes back on a swipe anywhere, which would compete with a drag on the photo. */}
+        <Stack.Screen name="workface" options={{ fullScreenGestureEnabled: false }} />
       </Stack>
     </ThemeProvider>
   );

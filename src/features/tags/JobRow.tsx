@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -50,6 +50,8 @@ export function JobRow({ record, listedAt, now }: JobRowProps): ReactNode {
   const methods = useAppState((state) => state.methods);
   const deleteJob = useDeleteJob();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The row moves with the pointer, so the end of a swipe must not count as a press on it.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const { job, tag } = record;
   const method =
@@ -71,7 +73,9 @@ export function JobRow({ record, listedAt, now }: JobRowProps): ReactNode {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteHint}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableClose={() => setIsSwiping(false)}
     >
       <Touchable
         aria-label={[job.siteLabel, details, job.status, state && FLAG_STYLES[state].label]
@@ -79,6 +83,7 @@ export function JobRow({ record, listedAt, now }: JobRowProps): ReactNode {
           .join(', ')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => deleteJob(job)}
+        disabled={isSwiping}
         onPress={() => router.navigate(getTagRoute(job.id))}
         style={{ backgroundColor: palette.card }}
         className="flex-row items-center gap-3 p-3.5"
