@@ -28,14 +28,19 @@ function sendNativeEvents() {
   }
 }
 
-/** Runs the app until its pending promises, timers and layout passes have finished. */
-export async function waitUntilIdle() {
-  for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
+/** Advances the timers by `round_ms` and renders, `roundCount` times. */
+export async function advanceApp(roundCount: number, round_ms: number) {
+  for (let round = 0; round < roundCount; round += 1) {
     await act(async () => {
       sendNativeEvents();
-      await jest.advanceTimersByTimeAsync(SETTLE_ROUND_MS);
+      await jest.advanceTimersByTimeAsync(round_ms);
     });
   }
+}
+
+/** Runs the app until its pending promises, timers and layout passes have finished. */
+export function waitUntilIdle() {
+  return advanceApp(SETTLE_ROUND_COUNT, SETTLE_ROUND_MS);
 }
 
 /** Renders the real routes, screens and state on a fake device. */
