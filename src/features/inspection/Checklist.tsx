@@ -9,6 +9,7 @@ import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, type ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { getChecklist, getMethod } from '@/domain/catalogue';
 import { findSubmitBlocker, isAnswerAllowed } from '@/domain/inspection-draft';
 import type { OutdatedReason } from '@/domain/inspection-validity';
@@ -40,7 +41,8 @@ interface ChecklistProps {
 export function Checklist({ inspection, onOutdated }: ChecklistProps): ReactNode {
   const { haptics } = useServices();
   const { submitInspection } = useActions();
-  const [draft, editor] = useInspectionDraft(inspection.draft);
+  const { draft, editor, hasSaveFailed } = useInspectionDraft(inspection.draft);
+  const disableGuard = useDiscardGuard(hasSaveFailed);
   const method = useAppState((state) => getMethod(state.methods, draft.methodId));
   const items = getChecklist(method.class);
 
@@ -55,6 +57,7 @@ export function Checklist({ inspection, onOutdated }: ChecklistProps): ReactNode
     try {
       const { id, jobId, result } = await submitInspection(draft);
       haptics.playFeedback(result === 'Pass' ? 'success' : 'error');
+      disableGuard();
       router.replace(getInspectionResultRoute({ jobId, inspectionId: id }));
     } catch (error) {
       if (error instanceof RuleError && error.code === 'InspectionOutdated') onOutdated();

@@ -12,15 +12,30 @@ export interface DraftEditor {
   setEquipmentId: (equipmentId: string) => void;
 }
 
+interface InspectionDraftState {
+  draft: InspectionDraft;
+  editor: DraftEditor;
+  /** The latest save failed, so `draft` exists only in memory. */
+  hasSaveFailed: boolean;
+}
+
 /** Saves the draft after every change, so that it survives leaving the screen or a kill. */
-export function useInspectionDraft(initialDraft: InspectionDraft): [InspectionDraft, DraftEditor] {
+export function useInspectionDraft(initialDraft: InspectionDraft): InspectionDraftState {
   const { haptics, getCurrentTime } = useServices();
   const { saveInspectionDraft } = useActions();
   const showError = useErrorToast();
   const [draft, setDraft] = useState(initialDraft);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   useEffect(() => {
-    if (draft !== initialDraft) saveInspectionDraft(draft).catch(showError);
+    if (draft === initialDraft) return;
+    saveInspectionDraft(draft).then(
+      () => setHasSaveFailed(false),
+      (error: unknown) => {
+        setHasSaveFailed(true);
+        showError(error);
+      },
+    );
   }, [draft, initialDraft, saveInspectionDraft, showError]);
 
   const editor = useMemo<DraftEditor>(
@@ -37,5 +52,5 @@ export function useInspectionDraft(initialDraft: InspectionDraft): [InspectionDr
     [haptics, getCurrentTime],
   );
 
-  return [draft, editor];
+  return { draft, editor, hasSaveFailed };
 }
