@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useViewCapture } from '@/components/capture/use-view-capture';
-import { buildEquipmentDrawing } from '@/components/equipment/drawing/build-equipment-drawing';
+import type { EquipmentDrawing } from '@/components/equipment/drawing/drawing-types';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { formatExactMetres } from '@/domain/format';
-import { applyHeightLimit } from '@/domain/geometry';
 import { useServices } from '@/lib/services-context';
 import { useCommand } from '@/lib/use-command';
 import type { OpenedPhotoDraft } from '@/state/actions/photo-draft-actions';
@@ -24,6 +23,7 @@ import { ReferenceMark } from './ReferenceMark';
 interface PlaceStepProps {
   header: ReactNode;
   draft: OpenedPhotoDraft;
+  drawing: EquipmentDrawing;
   reference: Reference;
   /** null until the user moves the outline. */
   editedPose: OutlinePose | null;
@@ -35,6 +35,7 @@ interface PlaceStepProps {
 export function PlaceStep({
   header,
   draft,
+  drawing,
   reference,
   editedPose,
   onPoseChange,
@@ -47,7 +48,6 @@ export function PlaceStep({
 
   const { job, method, target } = draft;
   const { photo, line, refLength_m, pxPerMetre } = reference;
-  const drawing = buildEquipmentDrawing(applyHeightLimit(method, job.isIndoors), job.height_m);
   const scene = { photo, pxPerMetre, bounds: drawing.bounds };
   const pose = editedPose ? snapPose(editedPose, scene) : getInitialPose(line, scene);
 

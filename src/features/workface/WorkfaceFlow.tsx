@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { buildEquipmentDrawing } from '@/components/equipment/drawing/build-equipment-drawing';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
-import { formatMetres } from '@/domain/format';
+import { formatMetres, joinParts } from '@/domain/format';
+import { applyHeightLimit } from '@/domain/geometry';
 import type { StoredImage } from '@/domain/record-types';
 import { navigateBack } from '@/lib/navigation';
 import { useErrorToast } from '@/lib/use-error-toast';
@@ -28,6 +30,11 @@ export function WorkfaceFlow({ draft }: { draft: OpenedPhotoDraft }): ReactNode 
   const [pose, setPose] = useState<OutlinePose | null>(null);
   const disableGuard = useDiscardGuard(input !== null, () => discardPhotoDraft().catch(showError));
   const reference = input && parseReference(input);
+  const { job, method } = draft;
+  const drawing = useMemo(
+    () => buildEquipmentDrawing(applyHeightLimit(method, job.isIndoors), job.height_m),
+    [job, method],
+  );
 
   function handlePhoto(source: StoredImage): void {
     setInput(createReferenceInput(source));
@@ -45,7 +52,10 @@ export function WorkfaceFlow({ draft }: { draft: OpenedPhotoDraft }): ReactNode 
       <ScreenHeader
         exit="back"
         title="Fit photo"
-        subtitle={`${draft.method.name} at ${formatMetres(draft.job.height_m)}`}
+        subtitle={joinParts([
+          `${method.name} at ${formatMetres(drawing.workingHeight_m)}`,
+          drawing.workingHeight_m !== job.height_m && `the job is at ${formatMetres(job.height_m)}`,
+        ])}
       />
       <SegmentedControl<Step>
         label="Step"
@@ -77,6 +87,7 @@ export function WorkfaceFlow({ draft }: { draft: OpenedPhotoDraft }): ReactNode 
     <PlaceStep
       header={header}
       draft={draft}
+      drawing={drawing}
       reference={reference.value}
       editedPose={pose}
       onPoseChange={setPose}
