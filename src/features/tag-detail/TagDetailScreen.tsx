@@ -9,8 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatDateTime } from '@/domain/format-date';
 import { listReadinessBlockers } from '@/domain/job-status';
-import type { JobRecord } from '@/domain/record-types';
+import type { JobRecord, Timestamp } from '@/domain/record-types';
 import { getEditJobRoute } from '@/lib/routes';
+import { useServices } from '@/lib/services-context';
 import { useAppStore } from '@/state/hooks/use-app-store';
 import { useFocusedQuery, type Query } from '@/state/hooks/use-query';
 import { useRuleContext } from '@/state/hooks/use-rule-context';
@@ -19,6 +20,7 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { createCardModel } from './card/card-model';
 import { createCardTheme } from './card/card-theme';
 import { TagCard } from './card/TagCard';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { DraftFooter, RemainingSteps } from './DraftSteps';
 import { InspectionHistory } from './InspectionHistory';
 import { JobMenu } from './JobMenu';
@@ -30,9 +32,11 @@ interface TagDetail {
   missingPhotoIds: string[];
   /** null unless a newer tag replaced this one and still exists. */
   successorJobId: string | null;
+  loadedAt: Timestamp;
 }
 
 function useTagDetail(jobId: string): Query<TagDetail> {
+  const { getCurrentTime } = useServices();
   const { actions, queries } = useAppStore();
   return useFocusedQuery(
     useCallback(async () => {
@@ -44,8 +48,9 @@ function useTagDetail(jobId: string): Query<TagDetail> {
         record,
         missingPhotoIds: await actions.listMissingPhotoIds(record.photos),
         successorJobId: successor?.job.id ?? null,
+        loadedAt: getCurrentTime(),
       };
-    }, [actions, queries, jobId]),
+    }, [actions, queries, getCurrentTime, jobId]),
   );
 }
 
@@ -59,12 +64,14 @@ function formatStatus({ job, tag }: JobRecord): string {
 export function TagDetailScreen(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const palette = usePalette();
-  const rules = useRuleContext();
+  const { methods, now } = useRuleContext();
   const query = useTagDetail(jobId);
   if (!query.data) return <QueryFallbackScreen title="Access tag" query={query} />;
 
-  const { record, missingPhotoIds, successorJobId } = query.data;
+  const { record, missingPhotoIds, successorJobId, loadedAt } = query.data;
   const { job } = record;
+  // `now` refreshes on an interval, so it can predate the expiry that made Finalise refuse.
+  const rules = { methods, now: Math.max(now, loadedAt) };
   const blockers = job.status === 'Tagged' ? [] : listReadinessBlockers(record, rules);
   const isUnfinished = job.status === 'Draft' || blockers.length > 0;
 
@@ -83,11 +90,13 @@ export function TagDetailScreen(): ReactNode {
         </ScreenHeader>
       }
       footer={
-        isUnfinished ? (
-          <DraftFooter job={job} blocker={blockers[0]} />
-        ) : (
-          <TagFooter record={record} hasSuccessor={successorJobId !== null} now={rules.now} />
-        )
+        <DoubleTapGuard key={String(isUnfinished)}>
+          {isUnfinished ? (
+            <DraftFooter job={job} blocker={blockers[0]} />
+          ) : (
+            <TagFooter record={record} hasSuccessor={successorJobId !== null} now={rules.now} />
+          )}
+        </DoubleTapGuard>
       }
     >
       <RemainingSteps blockers={blockers} />
