@@ -13,6 +13,7 @@ describe('formatPhotoCaveats', () => {
     ['', { height_m: 2.8 }],
     ['Drawn for 3.2 m', { height_m: 3.2 }],
     ['Added after tagging', { isAddedAfterTagging: true }],
+    ['Added after tagging · Drawn for 3.2 m', { isAddedAfterTagging: true, height_m: 3.2 }],
   ])('returns %p on a 2.8 m job for %j', (expected, photoFields) => {
     expect(formatPhotoCaveats(buildPhoto(photoFields), buildJob({ height_m: 2.8 }))).toBe(expected);
   });

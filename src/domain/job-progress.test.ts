@@ -1,0 +1,50 @@
+import { getJobProgress, JOB_STEPS } from './job-progress';
+import {
+  buildInspectedRecord,
+  buildSelectedRecord,
+  buildTaggedRecord,
+  EXPIRED_RULES,
+  RULES,
+} from '../../test/support/job-records';
+
+const BOOM_JOB = { chosenMethodId: 'boom_lift', height_m: 22 } as const;
+
+function summariseProgress(record, rules = RULES) {
+  const { isComplete, nextStep } = getJobProgress(record, record.job.chosenMethodId, rules);
+  return { completedSteps: JOB_STEPS.filter((step) => isComplete[step]), nextStep };
+}
+
+it.each([
+  ['a method that needs no pads', ['Ground'], 'Inspect', buildSelectedRecord()],
+  ['a method waiting for pads', [], 'Ground', buildSelectedRecord(BOOM_JOB)],
+  ['an overloaded pad', [], 'Ground', buildSelectedRecord({ ...BOOM_JOB, pad_mm: 450 })],
+  [
+    'a pad whose result is Check',
+    ['Ground'],
+    'Inspect',
+    buildSelectedRecord({ ...BOOM_JOB, pad_mm: 500 }),
+  ],
+  ['a Pass with no pads yet', ['Inspect'], 'Ground', buildInspectedRecord(BOOM_JOB)],
+  ['a Fail', ['Ground'], 'Inspect', buildInspectedRecord({ inspection: { result: 'Fail' } })],
+  ['a Pass with no photo', ['Ground', 'Inspect'], 'Tag', buildInspectedRecord()],
+  ['a photo', ['Ground', 'Photo'], 'Inspect', buildSelectedRecord({ photos: [{}] })],
+  [
+    'a photo of another method',
+    ['Ground'],
+    'Inspect',
+    buildSelectedRecord({ photos: [{ methodId: 'step_ladder' }] }),
+  ],
+])('for %s, completes %j and returns nextStep %s', (_, completedSteps, nextStep, record) => {
+  expect(summariseProgress(record)).toEqual({ completedSteps, nextStep });
+});
+
+it('returns to Inspect when the Pass of a Ready job expires', () => {
+  expect(summariseProgress(buildInspectedRecord(), EXPIRED_RULES).nextStep).toBe('Inspect');
+});
+
+it('keeps the steps of a Tagged job complete after it expires', () => {
+  expect(summariseProgress(buildTaggedRecord(), EXPIRED_RULES)).toEqual({
+    completedSteps: ['Ground', 'Inspect', 'Tag'],
+    nextStep: 'Tag',
+  });
+});
