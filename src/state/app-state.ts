@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Stores } from '@/db/store-types';
+import type { UserData } from '@/domain/backup-merge';
 import type { AccessMethod } from '@/domain/catalogue-types';
 import { resolveMethods } from '@/domain/own-equipment';
 import type { EquipmentRecord, JobRecord } from '@/domain/record-types';
@@ -40,11 +41,34 @@ export async function loadStoredState({ jobStore, settingsStore }: Stores): Prom
   };
 }
 
-/** Call after a change that can affect any number of jobs. */
-export async function reloadState({
-  stores,
-  state,
-}: Omit<ActionContext, 'services'>): Promise<void> {
-  const storedState = await loadStoredState(stores);
-  state.setState(({ dataVersion }) => ({ ...storedState, dataVersion: dataVersion + 1 }));
+export function publishSettings({ state }: ActionContext, changes: Partial<Settings>): void {
+  state.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+}
+
+function mergeEquipmentRecords(
+  records: EquipmentRecord[],
+  changedRecords: EquipmentRecord[],
+): EquipmentRecord[] {
+  const changedIds = changedRecords.map(({ methodId }) => methodId);
+  return records
+    .filter(({ methodId }) => !changedIds.includes(methodId))
+    .concat(changedRecords)
+    .sort((left, right) => (left.methodId < right.methodId ? -1 : 1));
+}
+
+/**
+ * Call after `changes` are stored. Nothing is read back: a failed read would leave the rules
+ * running on the old figures, and report a stored change as failed.
+ */
+export function publishUserData({ state }: ActionContext, changes: UserData): void {
+  const { settings, equipmentRecords: oldRecords, activeRecord, dataVersion } = state.getState();
+  const equipmentRecords = mergeEquipmentRecords(oldRecords, changes.equipmentRecords);
+  state.setState({
+    settings: { ...settings, ...changes.settings },
+    equipmentRecords,
+    methods: resolveMethods(equipmentRecords),
+    activeRecord:
+      changes.records.find(({ job }) => job.id === activeRecord?.job.id) ?? activeRecord,
+    dataVersion: dataVersion + 1,
+  });
 }

@@ -1,3 +1,4 @@
+import type { JobStore } from '@/db/store-types';
 import type { RuleContext } from '@/domain/job-status';
 import type { AccessTag, JobRecord } from '@/domain/record-types';
 import { RuleError } from '@/domain/rule-error';
@@ -39,6 +40,22 @@ export async function loadPreviousRecord(
   { job }: JobRecord,
 ): Promise<JobRecord | null> {
   return job.previousJobId === null ? null : stores.jobStore.getJob(job.previousJobId);
+}
+
+/** Stores a new job with its initial child records, and makes it the active job. */
+export async function createActiveRecord(
+  context: ActionContext,
+  change: Parameters<JobStore['createJob']>[0],
+): Promise<void> {
+  await context.stores.jobStore.createJob(change);
+  publishActiveRecord(context, {
+    job: change.job,
+    groundChecks: change.groundCheck ? [change.groundCheck] : [],
+    inspections: [],
+    inspectionDrafts: change.inspectionDraft ? [change.inspectionDraft] : [],
+    photos: [],
+    tag: null,
+  });
 }
 
 export function publishActiveRecord(

@@ -1,51 +1,18 @@
-import { openSqlStores } from '@/db/open-sql-stores';
 import type { Stores } from '@/db/store-types';
-import type { AppServices, FileService } from '@/lib/services';
-import type { BackupDependencies, TaskOptions } from '@/state/backup/backup-task';
+import type { TaskOptions } from '@/state/backup/backup-task';
 import { createBackup } from '@/state/backup/create-backup';
 import { readUserData } from '@/state/backup/read-user-data';
 import { applyRestore, planRestore } from '@/state/backup/restore-backup';
 
-import { TEST_TIME } from './builders';
-import { createSqlJsDatabase } from './sql-js';
-import { createFakeBackupFiles } from '../fakes/fake-backup-files';
+import { createSqlDevice, type SqlDevice } from './sql-device';
 import { saveSampleData } from '../fixtures/sample-data';
 
-type Device = Awaited<ReturnType<typeof createDevice>>;
+export { createSqlDevice as createDevice };
 
 export const TASK_OPTIONS: TaskOptions = { onProgress() {}, signal: { aborted: false } };
 
-/** A phone with the SQL stores, empty or opened from `databaseBytes`. */
-export async function createDevice(databaseBytes?: Uint8Array) {
-  const { sqlite, database } = await createSqlJsDatabase(databaseBytes);
-  const backupFiles = createFakeBackupFiles();
-  const sharedUris: string[] = [];
-  const fileContents = new Map<string, Uint8Array>();
-  const files: Partial<FileService> = {
-    getSize: async (fileName) => fileContents.get(fileName)?.length ?? 0,
-    readBytes: async (fileName) => fileContents.get(fileName) ?? new Uint8Array(),
-    writeBytes: async (fileName, bytes) => void fileContents.set(fileName, bytes),
-    deleteFile: async (fileName) => void fileContents.delete(fileName),
-  };
-  const services: Partial<AppServices> = {
-    backupFiles,
-    files: files as FileService,
-    sharing: { shareFile: async ({ uri }) => void sharedUris.push(uri) },
-    getCurrentTime: () => TEST_TIME,
-  };
-  const stores = await openSqlStores(database);
-  return {
-    services: services as AppServices,
-    stores,
-    sqlite,
-    backupFiles,
-    fileContents,
-    sharedUris,
-  };
-}
-
 export async function createSampleDevice() {
-  const device = await createDevice();
+  const device = await createSqlDevice();
   await saveSampleData(device);
   return device;
 }
@@ -63,24 +30,24 @@ export async function readStores(stores: Stores) {
   };
 }
 
-export async function readDevice(device: Device) {
+export async function readDevice(device: SqlDevice) {
   return { ...(await readStores(device.stores)), files: Object.fromEntries(device.fileContents) };
 }
 
-export async function createBackupBytes(device: Device) {
+export async function createBackupBytes(device: SqlDevice) {
   await createBackup(device, TASK_OPTIONS);
-  return device.backupFiles.readFile(device.sharedUris.at(-1) ?? '');
+  return device.backupFiles.readFile(device.sharedFiles.at(-1)?.uri ?? '');
 }
 
-export async function planBytes(device: Device, bytes: Uint8Array) {
+export async function planBytes(device: SqlDevice, bytes: Uint8Array) {
   device.backupFiles.setNextPickedFile(bytes);
   const plan = await planRestore(device, TASK_OPTIONS);
   if (!plan) throw new Error('planRestore resolved with null for a picked file');
   return plan;
 }
 
-export async function restoreBytes(device: Device, bytes: Uint8Array) {
-  return applyRestore(device, await planBytes(device, bytes), TASK_OPTIONS);
+export async function restoreBytes(device: SqlDevice, bytes: Uint8Array) {
+  return (await applyRestore(device, await planBytes(device, bytes), TASK_OPTIONS)).summary;
 }
 
 /** A signal that is aborted once it has been read `checkCount` times. */
@@ -90,42 +57,4 @@ export function createCountdownSignal(checkCount: number) {
       return checkCount-- <= 0;
     },
   };
-}
-
-/** Fails the store or service call at `callIndex`. A kill also fails every later call. */
-export function injectFault(
-  { services, stores }: Device,
-  callIndex: number,
-  kind: 'error' | 'kill',
-) {
-  let callCount = 0;
-
-  function wrapMethods<Target extends object>(target: Target): Target {
-    const entries = Object.entries(target).map(([name, method]) => [
-      name,
-      async (...args: unknown[]) => {
-        const index = callCount++;
-        if (kind === 'kill' ? index >= callIndex : index === callIndex) {
-          throw new Error(`Simulated ${kind} in ${name}`);
-        }
-        return method(...args);
-      },
-    ]);
-    return Object.fromEntries(entries);
-  }
-
-  const dependencies: BackupDependencies = {
-    services: {
-      ...services,
-      files: wrapMethods(services.files),
-      sharing: wrapMethods(services.sharing),
-      backupFiles: wrapMethods(services.backupFiles),
-    },
-    stores: {
-      jobStore: wrapMethods(stores.jobStore),
-      settingsStore: wrapMethods(stores.settingsStore),
-      bulkStore: wrapMethods(stores.bulkStore),
-    },
-  };
-  return { dependencies, hasOccurred: () => callCount > callIndex };
 }

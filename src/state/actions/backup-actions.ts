@@ -1,4 +1,4 @@
-import { reloadState, type ActionContext } from '../app-state';
+import { publishSettings, publishUserData, type ActionContext } from '../app-state';
 import type { TaskOptions } from '../backup/backup-task';
 import { createBackup, type BackupSummary } from '../backup/create-backup';
 import { applyRestore, type RestorePlan } from '../backup/restore-backup';
@@ -9,7 +9,7 @@ export async function backUpRecords(
   options: TaskOptions,
 ): Promise<BackupSummary> {
   const summary = await createBackup(context, options);
-  await reloadState(context);
+  publishSettings(context, { lastBackupAt: summary.createdAt });
   return summary;
 }
 
@@ -18,7 +18,7 @@ export async function restoreRecords(
   plan: RestorePlan,
   options: TaskOptions,
 ): Promise<RestoreSummary> {
-  const summary = await applyRestore(context, plan, options);
-  await reloadState(context);
+  const { summary, changedData } = await applyRestore(context, plan, options);
+  publishUserData(context, changedData);
   return summary;
 }

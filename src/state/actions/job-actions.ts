@@ -9,6 +9,7 @@ import { RuleError } from '@/domain/rule-error';
 import type { ActionContext } from '../app-state';
 import { deletePendingFiles } from '../file-storage';
 import {
+  createActiveRecord,
   getRuleContext,
   loadEditableRecord,
   loadRecord,
@@ -18,10 +19,9 @@ import {
 
 /** Creates a Draft and makes it the active job. Resolves with its id. */
 export async function createJob(context: ActionContext, input: JobInput): Promise<string> {
-  const { services, stores } = context;
+  const { services } = context;
   const job = createDraftJob(input, { id: services.generateId(), now: services.getCurrentTime() });
-  await stores.jobStore.createJob({ job });
-  publishActiveRecord(context, await loadRecord(context, job.id));
+  await createActiveRecord(context, { job });
   return job.id;
 }
 

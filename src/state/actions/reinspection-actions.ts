@@ -7,12 +7,7 @@ import { findLatestForMethod } from '@/domain/method-records';
 import { listReinspectionFailures } from '@/domain/reinspection';
 
 import type { ActionContext } from '../app-state';
-import {
-  getRuleContext,
-  loadRecord,
-  loadTaggedRecord,
-  publishActiveRecord,
-} from '../record-access';
+import { createActiveRecord, getRuleContext, loadTaggedRecord } from '../record-access';
 import { activateJob } from './job-actions';
 
 /**
@@ -41,7 +36,7 @@ export async function startReinspection(
     previousJobId,
   };
   const pad_mm = findLatestForMethod(previous.groundChecks, methodId)?.chosenPad_mm;
-  await stores.jobStore.createJob({
+  await createActiveRecord(context, {
     job,
     groundCheck:
       pad_mm === undefined
@@ -54,6 +49,5 @@ export async function startReinspection(
       previouslyFailedAnswers: listReinspectionFailures(previous.tag),
     }),
   });
-  publishActiveRecord(context, await loadRecord(context, job.id));
   return { jobId: job.id, methodId };
 }

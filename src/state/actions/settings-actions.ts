@@ -5,14 +5,14 @@ import { hasSameFigures } from '@/domain/own-equipment';
 import type { OwnEquipment } from '@/domain/record-types';
 import type { Settings } from '@/domain/settings';
 
-import { reloadState, type ActionContext } from '../app-state';
+import { publishSettings, publishUserData, type ActionContext } from '../app-state';
 
 export async function saveSettings(
-  { stores, state }: ActionContext,
+  context: ActionContext,
   changes: Partial<Settings>,
 ): Promise<void> {
-  await stores.settingsStore.saveSettings(changes);
-  state.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+  await context.stores.settingsStore.saveSettings(changes);
+  publishSettings(context, changes);
 }
 
 /**
@@ -20,11 +20,12 @@ export async function saveSettings(
  * revision, which voids the passes of untagged jobs, so the Ready ones return to Draft.
  */
 export async function saveEquipment(
-  { services, stores, state }: ActionContext,
+  context: ActionContext,
   methodId: MethodId,
   equipment: OwnEquipment | null,
 ): Promise<void> {
-  const { equipmentRecords: storedRecords } = state.getState();
+  const { services, stores, state } = context;
+  const { equipmentRecords: storedRecords, activeRecord } = state.getState();
   const storedRecord = storedRecords.find((record) => record.methodId === methodId);
   if (!storedRecord && equipment === null) return;
 
@@ -34,11 +35,12 @@ export async function saveEquipment(
   const now = services.getCurrentTime();
   const jobs = readyJobs.map((job) => markUpdated({ ...job, status: 'Draft' }, now));
 
-  await stores.jobStore.saveEquipment({
-    equipmentRecord: { methodId, revisionId, equipment },
-    jobs,
-  });
-  await reloadState({ stores, state });
+  const equipmentRecord = { methodId, revisionId, equipment };
+  await stores.jobStore.saveEquipment({ equipmentRecord, jobs });
+
+  const activeJob = jobs.find(({ id }) => id === activeRecord?.job.id);
+  const records = activeRecord && activeJob ? [{ ...activeRecord, job: activeJob }] : [];
+  publishUserData(context, { records, equipmentRecords: [equipmentRecord], settings: {} });
   if (jobs.length > 0) {
     services.toast.showToast(`${formatCount(jobs.length, 'job')} back to Draft. Inspect again.`);
   }

@@ -5,11 +5,11 @@ import {
   createDevice,
   createSampleDevice,
   createCountdownSignal,
-  injectFault,
   restoreBytes,
   TASK_OPTIONS,
 } from '../../../test/support/backup-device';
 import { TEST_TIME } from '../../../test/support/builders';
+import { runWithFault } from '../../../test/support/fault-injection';
 
 it('shares one file named after the local time', async () => {
   const device = await createSampleDevice();
@@ -102,12 +102,15 @@ it('rejects with TooMuchData for a file that a restore would refuse', async () =
 
 it('rejects without saving lastBackupAt when any one call fails', async () => {
   const device = await createSampleDevice();
-  for (let callIndex = 0; ; callIndex++) {
-    const fault = injectFault(device, callIndex, 'error');
-    const result = await createBackup(fault.dependencies, TASK_OPTIONS).catch((error) => error);
-    if (!fault.hasOccurred()) break;
+  for (let index = 0; ; index++) {
+    const { error, failedOperation } = await runWithFault(
+      device,
+      { level: 'call', kind: 'error', index },
+      () => createBackup(device, TASK_OPTIONS),
+    );
+    if (failedOperation === null) break;
 
-    expect(result).toMatchObject({ code: 'BackupFailed' });
+    expect(error).toMatchObject({ code: 'BackupFailed' });
     expect((await device.stores.settingsStore.getSettings()).lastBackupAt).toBeUndefined();
     expect(device.backupFiles.countOpenFiles()).toBe(0);
   }

@@ -1,5 +1,6 @@
 import { deletePendingFiles } from '@/state/file-storage';
 
+import type { BackupError } from './backup-error';
 import type { TaskOptions } from './backup-task';
 import { applyRestore } from './restore-backup';
 import {
@@ -7,13 +8,13 @@ import {
   createDevice,
   createSampleDevice,
   createCountdownSignal,
-  injectFault,
   planBytes,
   readDevice,
   restoreBytes,
   TASK_OPTIONS,
 } from '../../../test/support/backup-device';
 import { buildJob, buildPhoto } from '../../../test/support/builders';
+import { runWithFault } from '../../../test/support/fault-injection';
 
 let backupBytes: Uint8Array;
 let stateBefore: unknown;
@@ -46,16 +47,17 @@ it.each(['error', 'kill'] as const)(
   'makes all of the change or none for a fault of kind %s at each call',
   async (kind) => {
     const outcomes = new Set<string>();
-    for (let callIndex = 0; ; callIndex++) {
+    for (let index = 0; ; index++) {
       const device = await createTargetDevice();
       const plan = await planBytes(device, backupBytes);
-      const fault = injectFault(device, callIndex, kind);
 
-      const outcome = await applyRestore(fault.dependencies, plan, TASK_OPTIONS).then(
-        () => 'Restored',
-        (error) => error.code,
+      const { error, failedOperation } = await runWithFault(
+        device,
+        { level: 'call', kind, index },
+        () => applyRestore(device, plan, TASK_OPTIONS),
       );
-      if (!fault.hasOccurred()) break;
+      if (failedOperation === null) break;
+      const outcome = error === null ? 'Restored' : (error as BackupError).code;
       await deletePendingFiles(device);
 
       expect(await readDevice(device)).toEqual(outcome === 'Restored' ? stateAfter : stateBefore);
@@ -74,7 +76,7 @@ it('changes nothing when cancelled at any step', async () => {
       ...TASK_OPTIONS,
       signal: createCountdownSignal(checkCount),
     }).catch((error) => error);
-    if (result.hasChanges) break;
+    if (result.summary?.hasChanges) break;
 
     expect(result.code).toBe('Cancelled');
     expect(await readDevice(device)).toEqual(stateBefore);

@@ -98,7 +98,7 @@ async function writeChanges(
   dependencies: BackupDependencies,
   backup: VerifiedBackup,
   options: TaskOptions,
-): Promise<RestoreSummary> {
+): Promise<RestoreChanges> {
   const { stores } = dependencies;
   // Calculated again, since the phone's data may have changed while the plan was on screen.
   const changes = await calculateRestoreChanges(
@@ -120,7 +120,7 @@ async function writeChanges(
   await reportProgress(options, { phase: 'SavingJobs', fraction: 0.9 });
   await assertNoConcurrentWrite(stores, changes);
   await stores.bulkStore.saveRecords({ ...changes.changedData, writtenFileNames });
-  return changes.summary;
+  return changes;
 }
 
 /** Makes the whole change, or rejects with a BackupError and makes none of it. */
@@ -128,7 +128,7 @@ export function applyRestore(
   dependencies: BackupDependencies,
   plan: RestorePlan,
   options: TaskOptions,
-): Promise<RestoreSummary> {
+): Promise<RestoreChanges> {
   return runWithErrorCode('RestoreFailed', async () => {
     try {
       return await writeChanges(dependencies, plan.backup, options);
