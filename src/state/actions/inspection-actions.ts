@@ -35,13 +35,13 @@ export async function submitInspection(
     inspectionDrafts: record.inspectionDrafts.filter(({ methodId }) => methodId !== draft.methodId),
   };
   const job = evaluateStatus({ ...record, ...changes, job: updatedJob }, rules);
-  const previousTag = (await loadPreviousRecord(context, record))?.tag;
+  const previous = await loadPreviousRecord(context, record);
+  const previousTag = previous?.tag
+    ? recordReinspectionResult(previous.tag, inspection)
+    : undefined;
 
-  await context.stores.jobStore.saveInspection({
-    inspection,
-    job,
-    previousTag: previousTag ? recordReinspectionResult(previousTag, inspection) : undefined,
-  });
+  await context.stores.jobStore.saveInspection({ inspection, job, previousTag });
+  if (previous && previousTag) publishChanges(context, previous, { tag: previousTag });
   publishChanges(context, record, { ...changes, job });
   return inspection;
 }

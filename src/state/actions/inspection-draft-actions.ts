@@ -80,6 +80,8 @@ export async function saveInspectionDraft(
 ): Promise<void> {
   const record = await loadEditableRecord(context, draft.jobId);
   await context.stores.jobStore.saveInspectionDraft(draft);
-  const otherDrafts = record.inspectionDrafts.filter(({ methodId }) => methodId !== draft.methodId);
-  publishChanges(context, record, { inspectionDrafts: [...otherDrafts, draft] });
+  // A replaced draft keeps its index, as it does in the store.
+  const draftsByMethod = new Map(record.inspectionDrafts.map((other) => [other.methodId, other]));
+  draftsByMethod.set(draft.methodId, draft);
+  publishChanges(context, record, { inspectionDrafts: [...draftsByMethod.values()] });
 }

@@ -68,7 +68,8 @@ export async function savePhoto(
     ...size,
     ...capture.placement,
     isAddedAfterTagging: record.job.status === 'Tagged',
-    createdAt: services.getCurrentTime(),
+    // Strictly increasing even if the clock has been set back: a restore keeps the later copy.
+    createdAt: Math.max(services.getCurrentTime(), (record.photos.at(-1)?.createdAt ?? 0) + 1),
   };
   const files = [
     { sourceUri: uri, fileName: photo.fileName },

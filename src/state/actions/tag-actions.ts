@@ -30,13 +30,11 @@ export async function finaliseJob(context: ActionContext, jobId: string): Promis
 
   const tag = createTag(context.services.generateId(), record, rules);
   const job = { ...evaluatedJob, status: 'Tagged' as const };
-  const previousTag = (await loadPreviousRecord(context, record))?.tag;
-  await jobStore.saveTag({
-    tag,
-    job,
-    previousTag: previousTag ? supersedeTag(previousTag, tag) : undefined,
-  });
+  const previous = await loadPreviousRecord(context, record);
+  const previousTag = previous?.tag ? supersedeTag(previous.tag, tag) : undefined;
+  await jobStore.saveTag({ tag, job, previousTag });
 
+  if (previous && previousTag) publishChanges(context, previous, { tag: previousTag });
   const changes = { job, tag, inspectionDrafts: [] };
   publishChanges(context, record, changes);
   return { ...record, ...changes };
