@@ -1,6 +1,7 @@
 import { getMethod } from '@/domain/catalogue';
 import type { AccessMethod } from '@/domain/catalogue-types';
 import type { Job, PhotoDraft, PhotoTarget, StoredImage } from '@/domain/record-types';
+import { RuleError } from '@/domain/rule-error';
 
 import type { ActionContext } from '../app-state';
 import { deletePendingFiles, storeFilesWithRow } from '../file-storage';
@@ -16,9 +17,9 @@ export interface OpenedPhotoDraft {
   source: StoredImage | null;
 }
 
-/** The unsaved photo that was taken for `target`, and never one taken for another. */
+/** The unsaved photo of `target`, unless its file is missing. Never one taken for another target. */
 async function getPhotoSource(
-  { stores }: ActionContext,
+  { services, stores }: ActionContext,
   target: PhotoTarget,
 ): Promise<StoredImage | null> {
   const draft = await stores.jobStore.getPhotoDraft();
@@ -26,7 +27,8 @@ async function getPhotoSource(
     draft?.jobId === target.jobId &&
     draft.methodId === target.methodId &&
     draft.replacedPhotoId === target.replacedPhotoId;
-  return isSameTarget ? draft.source : null;
+  if (!isSameTarget || draft.source === null) return null;
+  return (await services.files.getSize(draft.source.fileName)) > 0 ? draft.source : null;
 }
 
 /** Rejects if the job cannot take the photo, before the user has spent any effort on it. */
@@ -50,6 +52,7 @@ export async function importPhotoSource(
   uri: string,
 ): Promise<StoredImage> {
   const { services, stores } = context;
+  await loadTargetRecord(context, target);
   const { uri: sourceUri, ...size } = await services.images.resizeImage(uri, MAX_PHOTO_SIDE_PX);
   const source = { fileName: `${services.generateId()}.jpg`, ...size };
   await storeFilesWithRow(context, [{ sourceUri, fileName: source.fileName }], () =>
@@ -60,8 +63,10 @@ export async function importPhotoSource(
 
 /** Call before opening the picker: Android may kill the app while it is open. */
 export async function savePhotoTarget(context: ActionContext, target: PhotoTarget): Promise<void> {
+  await loadTargetRecord(context, target);
   const source = await getPhotoSource(context, target);
   await context.stores.jobStore.savePhotoDraft({ ...target, source });
+  await deletePendingFiles(context);
 }
 
 export async function discardPhotoDraft(context: ActionContext): Promise<void> {
@@ -73,7 +78,17 @@ export async function discardPhotoDraft(context: ActionContext): Promise<void> {
 export async function recoverPhotoDraft(context: ActionContext): Promise<PhotoDraft | null> {
   const draft = await context.stores.jobStore.getPhotoDraft();
   if (draft === null) return null;
+  try {
+    await loadTargetRecord(context, draft);
+  } catch (error) {
+    if (!(error instanceof RuleError)) throw error;
+    // The job no longer accepts the photo, so the draft would open an error at every start-up.
+    await discardPhotoDraft(context);
+    return null;
+  }
   const pendingUri = await context.services.photoPicker.getPendingPhoto();
-  const source = pendingUri ? await importPhotoSource(context, draft, pendingUri) : draft.source;
+  const source = pendingUri
+    ? await importPhotoSource(context, draft, pendingUri)
+    : await getPhotoSource(context, draft);
   return source ? { ...draft, source } : null;
 }
