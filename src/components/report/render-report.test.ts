@@ -79,7 +79,7 @@ describe('the report of a tag', () => {
       { itemId: 'removed_item', text: 'Removed item', value: 'NA', note: 'None fitted' },
     ];
     expect(extractText(renderTag({ inspection: { answers } }))).toContain(
-      '1 Earlier wording Pass Oiled 2 Removed item N/A None fitted',
+      '1 Earlier wording Oiled Pass 2 Removed item None fitted N/A',
     );
   });
 
