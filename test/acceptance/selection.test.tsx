@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { getFigure } from '../support/screen-queries';
 import { startApp } from '../support/start-app';
 import {
   createJob,
@@ -12,14 +13,6 @@ import {
   selectRadio,
   typeText,
 } from '../support/user-actions';
-
-/** The row or cell that holds a figure's label and value. */
-function getFigure(label: string) {
-  let element = screen.getByText(label);
-  while (element.parent && !(element.props.accessible && String(element.type) === 'View'))
-    element = element.parent;
-  return element;
-}
 
 beforeEach(async () => {
   await startApp();
