@@ -60,7 +60,7 @@ export function GroundCalculator({
         allowable_tm2={allowable_tm2}
         onChange={(nextSelection) => {
           setSelection(nextSelection);
-          setEditedPadText(null);
+          if (nextSelection.methodId !== methodId) setEditedPadText(null);
         }}
       />
       <PadCard

@@ -1,4 +1,4 @@
-import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useFocusEffect, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp } from 'expo-router/react-navigation';
 import { useCallback, type ReactNode } from 'react';
 
@@ -24,6 +24,7 @@ function getDefaultMethodId(record: JobRecord | null, methods: readonly AccessMe
 export function GroundScreen(): ReactNode {
   const { methodId: linkedMethodId } = useLocalSearchParams<GroundParams>();
   const navigation = useNavigation<NavigationProp<{ ground: GroundParams }>>();
+  const isFocused = useIsFocused();
   const record = useAppState((state) => state.activeRecord);
   const methods = useAppState((state) => state.methods);
 
@@ -32,6 +33,9 @@ export function GroundScreen(): ReactNode {
     useCallback(() => () => navigation.setParams({ methodId: undefined }), [navigation]),
   );
 
+  // Each visit opens with the job's stored values, so that an unapplied input never looks saved.
+  if (record && !isFocused) return null;
+
   const methodId = isMethodId(linkedMethodId)
     ? linkedMethodId
     : getDefaultMethodId(record, methods);
@@ -39,8 +43,8 @@ export function GroundScreen(): ReactNode {
 
   return (
     <GroundCalculator
-      // Resets the inputs, so that one job's pad never shows on another.
-      key={[record?.job.id, methodId, surfaceId].join()}
+      // Excludes `methodId` and `surfaceId`: Apply can change both, and its result must stay.
+      key={[record?.job.id, linkedMethodId].join()}
       record={record}
       initialMethodId={methodId}
       initialSurfaceId={surfaceId}
