@@ -1,8 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { QueryFallbackScreen } from '@/components/QueryFallback';
 import { DialogHost } from '@/components/ui/DialogHost';
+import { getTagRoute } from '@/lib/routes';
 import { useJobRecord } from '@/state/hooks/use-job-record';
 
 import { JobForm } from './JobForm';
@@ -10,7 +11,8 @@ import { JobForm } from './JobForm';
 function ExistingJobForm({ jobId }: { jobId: string }): ReactNode {
   const query = useJobRecord(jobId);
   if (!query.data) return <QueryFallbackScreen title="Edit job" query={query} />;
-  return <JobForm job={query.data.job} />;
+  const { job } = query.data;
+  return job.status === 'Tagged' ? <Redirect href={getTagRoute(jobId)} /> : <JobForm job={job} />;
 }
 
 export function JobSetupScreen(): ReactNode {

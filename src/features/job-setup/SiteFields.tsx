@@ -47,6 +47,7 @@ export function HazardFields({ control }: JobFieldProps): ReactNode {
     hazardsField.onChange(
       hazards.includes(hazard) ? hazards.filter((other) => other !== hazard) : [...hazards, hazard],
     );
+    if (hazard === 'live_doorway') doorField.onChange(false);
   }
 
   return (
