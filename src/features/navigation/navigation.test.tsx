@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { openUrl } from '../../../test/support/record-screens';
+import { startApp } from '../../../test/support/start-app';
+import { startWithJob } from '../../../test/support/start-with-job';
+import { getButton, openTab, pressButton } from '../../../test/support/user-actions';
+
+it('opens each of the four tabs', async () => {
+  await startApp();
+  for (const title of ['Ground', 'Tags', 'Settings', 'Set-Down']) {
+    await openTab(title);
+    expect(screen.getByRole('heading', { name: title })).toBeVisible();
+  }
+});
+
+it.each(['/unknown/path', '/method/crane', '/equipment/crane'])(
+  'opens Set-Down for %s',
+  async (url) => {
+    await startWithJob({ url });
+
+    expect(screen).toHavePathname('/');
+    expect(screen.getByRole('heading', { name: 'Unit 4 soffit' })).toBeVisible();
+  },
+);
+
+it('opens "Start a job" for a Method Detail link when no job is active', async () => {
+  await startApp({ url: '/method/podium_step' });
+
+  expect(screen).toHavePathname('/');
+  expect(screen.getByText('Start a job')).toBeVisible();
+});
+
+it('stacks no second tab bar when an unknown link arrives while the app runs', async () => {
+  await startApp();
+  await openUrl('/method/crane');
+
+  expect(screen.getAllByLabelText('Tags tab', { includeHiddenElements: true }).length).toBe(1);
+});
+
+it('opens Ground on the chosen method when methodId is unknown', async () => {
+  await startWithJob({ job: { chosenMethodId: 'step_ladder' }, url: '/ground?methodId=crane' });
+
+  expect(getButton('Method: Step ladder')).toBeVisible();
+});
+
+it('closes a linked Method Detail to Set-Down', async () => {
+  await startWithJob({ url: '/method/podium_step' });
+  await pressButton('Close');
+
+  expect(screen).toHavePathname('/');
+});
