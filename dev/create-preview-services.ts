@@ -12,7 +12,7 @@ import { createViewCapture, previewImages } from './stand-ins/images';
 import { showToast } from './stand-ins/toast';
 
 export async function createPreviewServices(options: PreviewOptions): Promise<AppServices> {
-  const isPersistent = options.sampleJobCount === 0;
+  const { isPersistent } = options;
   const [sqlJs, files, fonts] = await Promise.all([
     loadSqlJs(),
     createFiles(isPersistent),

@@ -9,6 +9,7 @@ export interface PreviewOptions {
   failure: string | null;
   /** `?sample=50` loads that many sample jobs, and neither reads nor changes the stored data. */
   sampleJobCount: number;
+  isPersistent: boolean;
 }
 
 export function parsePreviewOptions(search: string): PreviewOptions {
@@ -18,5 +19,6 @@ export function parsePreviewOptions(search: string): PreviewOptions {
     deniedPermissions: parameters.getAll('deny'),
     failure: parameters.get('fail'),
     sampleJobCount: Number(parameters.get('sample')),
+    isPersistent: !parameters.has('sample'),
   };
 }

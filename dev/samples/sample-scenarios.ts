@@ -14,7 +14,7 @@ export interface SampleScenario extends Partial<JobInput> {
 
 const LONG_NOTE =
   'Light scuffing and old paint on the nearside, wiped down and looked at again in good light. No cracks, ' +
-  'weeping or movement found. Pointed out to the hire firm’s driver, who noted it on the delivery.';
+  'weeping or movement found. Pointed out to the hire firm’s driver, who noted it on his job docket.';
 
 /** One job in each state. The job at index N has the id "sample-N". */
 const SHOWCASE_SCENARIOS: SampleScenario[] = [

@@ -121,7 +121,7 @@ const SELECTION_STATES: Record<string, ScreenState> = {
   },
   'method-expanded': {
     url: `/method/boom_lift?${SAMPLES}`,
-    prepare: pressButtons('Expand or collapse'),
+    prepare: pressButtons('Expand'),
     text: 'Set it down',
   },
   'method-read-only': { url: '/method/scissor_electric?sample=1', text: 'Read-only' },
