@@ -48,7 +48,12 @@ module.exports = {
         '/node_modules/react-native-(reanimated|worklets)/plugin/',
         '/node_modules/@react-native/babel-preset/',
       ],
-      moduleNameMapper,
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // The source, as Metro resolves it. The CommonJS build logs an error about mixed worklets.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
     },
   ],
 };

@@ -30,7 +30,7 @@ function ThemedPage({
 }): ReactNode {
   const barContentStyle = themeName === 'dark' ? 'light' : 'dark';
   return (
-    <ThemeProvider themeName={themeName} className="flex-1 bg-page">
+    <ThemeProvider themeName={themeName}>
       <StatusBar style={barContentStyle} />
       <NavigationBar style={barContentStyle} />
       <DialogHost>{children}</DialogHost>

@@ -120,7 +120,7 @@ export interface RecordImport {
 }
 
 /** Bulk access for backup and restore, with the guarantees of `JobStore`. */
-export interface BulkStore {
+interface BulkStore {
   listJobIds(): Promise<string[]>;
   /** In the order of `jobIds`, without the ids that match no job. */
   getJobs(jobIds: string[]): Promise<JobRecord[]>;

@@ -32,12 +32,8 @@ export function formatPressure(pressure_tm2: number): string {
 }
 
 /** Rounds up, so that 100.04 never reads as 100. */
-export function roundUtilisation(utilisation_pct: number): number {
-  return roundUpToMultiple(utilisation_pct, 1);
-}
-
 export function formatUtilisation(utilisation_pct: number): string {
-  return `${formatNumber(roundUtilisation(utilisation_pct))}%`;
+  return `${formatNumber(roundUpToMultiple(utilisation_pct, 1))}%`;
 }
 
 export function formatPad(pad_mm: number): string {

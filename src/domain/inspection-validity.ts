@@ -47,11 +47,11 @@ export function getInspectionState(
   now: Timestamp,
 ): InspectionState {
   const inspection = findLatestForMethod(record.inspections, method.id);
-  if (inspection === null) return 'Missing';
-  if (inspection.result === 'Fail') return 'Failed';
+  if (inspection?.result === 'Fail') return 'Failed';
 
   const draft = findLatestForMethod(record.inspectionDrafts, method.id);
   if (draft && Object.values(draft.values).includes('Fail')) return 'FailNotSubmitted';
 
+  if (inspection === null) return 'Missing';
   return findOutdatedReason(inspection, { method, job: record.job, now }) ?? 'Passed';
 }

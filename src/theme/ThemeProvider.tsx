@@ -1,7 +1,7 @@
 import { vars } from 'nativewind';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { parseChannels } from './color';
@@ -28,22 +28,23 @@ function createColorVariables(palette: Palette): Record<string, string> {
 
 interface ThemeProviderProps {
   themeName: ThemeName;
-  className?: string;
   children: ReactNode;
 }
 
-/** Applies one palette to NativeWind classes, Paper components and `usePalette`. May be nested. */
-export function ThemeProvider({ themeName, className, children }: ThemeProviderProps): ReactNode {
+/** Applies one palette to NativeWind classes, Paper components and `usePalette`. */
+export function ThemeProvider({ themeName, children }: ThemeProviderProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   const colorVariables = useMemo(() => createColorVariables(PALETTES[themeName]), [themeName]);
+  // Paper's default theme. Importing `MD3DarkTheme` by name would bundle every Paper component.
+  const baseTheme = usePaperTheme();
   const paperTheme = useMemo(
-    () => createPaperTheme(themeName, isMotionReduced),
-    [themeName, isMotionReduced],
+    () => createPaperTheme(baseTheme, themeName, isMotionReduced),
+    [baseTheme, themeName, isMotionReduced],
   );
   return (
     <ThemeNameContext value={themeName}>
       <PaperThemeProvider theme={paperTheme}>
-        <View style={colorVariables} className={className}>
+        <View style={colorVariables} className="flex-1 bg-page">
           {children}
         </View>
       </PaperThemeProvider>

@@ -3,7 +3,7 @@ export function parseChannels(hexColor: string): number[] {
   return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16));
 }
 
-export function addAlpha(hexColor: string, alpha: number): string {
+function addAlpha(hexColor: string, alpha: number): string {
   return `rgba(${parseChannels(hexColor).join(', ')}, ${alpha})`;
 }
 

@@ -1,12 +1,16 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { FONT_FAMILIES, PALETTES, SCRIM_COLOR, type ThemeName } from './tokens';
 
-export function createPaperTheme(themeName: ThemeName, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = themeName === 'dark' ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme(
+  baseTheme: MD3Theme,
+  themeName: ThemeName,
+  isMotionReduced: boolean,
+): MD3Theme {
   const palette = PALETTES[themeName];
   return {
     ...baseTheme,
+    dark: themeName === 'dark',
     animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },

@@ -67,7 +67,7 @@ export function listGroundWorking(summary: SetDownSummary): WorkingRow[] {
     ['Allowable pressure', `${surfaceName}, allowing for the job’s hazards`, allowable],
     [
       'Utilisation',
-      `${pressure} ÷ ${allowable}, rounded up`,
+      `${formatDecimal(bearing.pressure_tm2, 4)} t/m² ÷ ${allowable}, rounded up`,
       formatUtilisation(bearing.utilisation_pct),
     ],
     ...listPeakRows(summary),

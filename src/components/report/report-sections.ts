@@ -48,6 +48,12 @@ function listRisks({ summary, inspection }: ReportSubject): string[] {
   return risks.length > 0 ? risks : ['None found'];
 }
 
+function formatValidity({ state, inspection }: ReportSubject): string {
+  if (state === 'DoNotUse') return 'Not valid: it failed';
+  if (state === 'Superseded') return 'Not valid: a newer tag replaces it';
+  return formatDateTime(inspection.validUntil);
+}
+
 /** Follows the particulars in Schedule 7 of the Work at Height Regulations 2005. */
 export function renderParticulars(subject: ReportSubject): Html {
   const { job, summary, inspection } = subject;
@@ -61,12 +67,7 @@ export function renderParticulars(subject: ReportSubject): Html {
       ['Location', job.siteLabel],
       ['Equipment', joinParts([method.name, method.ownEquipment?.name, equipmentId])],
       ['Date and time', formatDateTime(inspection.startedAt)],
-      [
-        'Valid until',
-        inspection.result === 'Pass'
-          ? formatDateTime(inspection.validUntil)
-          : 'Not valid: it failed',
-      ],
+      ['Valid until', formatValidity(subject)],
       ...listRows('Risks found', listRisks(subject)),
       ['Action taken', inspection.actionTaken],
       ['Further action needed', inspection.furtherAction],

@@ -7,7 +7,7 @@ import { MAX_CONTROL_FONT_SCALE, RADII } from '@/theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   isDisabled?: boolean;

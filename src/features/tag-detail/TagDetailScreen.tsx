@@ -3,6 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 
 import { QueryFallbackScreen } from '@/components/QueryFallback';
 import { Card } from '@/components/ui/Card';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { EditIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +21,6 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { createCardModel } from './card/card-model';
 import { createCardTheme } from './card/card-theme';
 import { TagCard } from './card/TagCard';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { DraftFooter, RemainingSteps } from './DraftSteps';
 import { InspectionHistory } from './InspectionHistory';
 import { JobMenu } from './JobMenu';

@@ -4,6 +4,7 @@ import { useViewCapture } from '@/components/capture/use-view-capture';
 import type { EquipmentDrawing } from '@/components/equipment/drawing/drawing-types';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { formatExactMetres } from '@/domain/format';
@@ -88,15 +89,17 @@ export function PlaceStep({
         onReset={() => onPoseChange(null)}
       />
       <ErrorText message={saveCommand.errorMessage} />
-      <ButtonRow>
-        <Button label="Retake" onPress={onRetake} />
-        <Button
-          variant="primary"
-          label="Save"
-          isPending={saveCommand.isPending}
-          onPress={saveCommand.run}
-        />
-      </ButtonRow>
+      <DoubleTapGuard>
+        <ButtonRow>
+          <Button label="Retake" onPress={onRetake} />
+          <Button
+            variant="primary"
+            label="Save"
+            isPending={saveCommand.isPending}
+            onPress={saveCommand.run}
+          />
+        </ButtonRow>
+      </DoubleTapGuard>
     </>
   );
 

@@ -4,6 +4,7 @@ import { getFailureSubject } from '@/components/report/report-subject';
 import { shareReport } from '@/components/report/share-report';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -90,14 +91,16 @@ export function FailResult({
         />
       }
       footer={
-        <ButtonRow>
-          <Button
-            label="Share report"
-            isPending={shareCommand.isPending}
-            onPress={shareCommand.run}
-          />
-          <Button variant="primary" label="Done" onPress={doneCommand.run} />
-        </ButtonRow>
+        <DoubleTapGuard>
+          <ButtonRow>
+            <Button
+              label="Share report"
+              isPending={shareCommand.isPending}
+              onPress={shareCommand.run}
+            />
+            <Button variant="primary" label="Done" onPress={doneCommand.run} />
+          </ButtonRow>
+        </DoubleTapGuard>
       }
     >
       <ResultBanner

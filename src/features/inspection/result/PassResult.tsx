@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FindingList } from '@/components/FindingList';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
@@ -52,7 +53,13 @@ export function PassResult({
           subtitle={joinParts([method.name, inspection.equipmentId])}
         />
       }
-      footer={isOpen && <PassActions record={record} method={method} rules={rules} />}
+      footer={
+        isOpen && (
+          <DoubleTapGuard>
+            <PassActions record={record} method={method} rules={rules} />
+          </DoubleTapGuard>
+        )
+      }
     >
       <ResultBanner state={state} {...bannerTexts[state]} />
       {openFindings.length > 0 && (

@@ -18,7 +18,7 @@ const DESIGN_WIDTH = 360;
 /** With more open points than this, photos take one row: a capture over about 4,000 px is blank. */
 const MAX_POINTS_WITH_GRID = 3;
 
-export interface CardPhotos {
+interface CardPhotos {
   shown: WorkfacePhoto[];
   omittedCount: number;
   missingCount: number;

@@ -19,7 +19,7 @@ import { describeJob, getJobSummary } from '@/domain/set-down-summary';
 import { formatTagReference } from '@/domain/tag';
 import type { DisplayState, Flag } from '@/domain/verdict-types';
 
-export type CardRow = [label: string, value: string];
+type CardRow = [label: string, value: string];
 
 /** Every text on the card, which the screen and the exported image both render. */
 export interface CardModel {
