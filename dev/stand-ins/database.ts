@@ -29,12 +29,6 @@ function countReadRows(sqlite: Database): void {
   };
 }
 
-function persistDatabase(sqlite: Database): void {
-  void set(STORAGE_KEY, sqlite.export());
-  // `export` reopens the connection, which resets every PRAGMA.
-  sqlite.run('pragma foreign_keys = on');
-}
-
 interface StoreOptions {
   isPersistent: boolean;
   failure: string | null;
@@ -67,7 +61,7 @@ export function createStoreOpener(
     database.transaction = (write): ReturnType<typeof write> => {
       failOnce('write');
       const result = runTransaction(write);
-      if (options.isPersistent) persistDatabase(sqlite);
+      if (options.isPersistent) void set(STORAGE_KEY, sqlite.export());
       return result;
     };
     return stores;

@@ -12,7 +12,7 @@ export function showToast(message: string): void {
   });
   toast.style.cssText = `position: fixed; inset: auto 16px 176px; max-width: 420px; margin: auto; padding: 12px 16px;
     border-radius: 8px; pointer-events: none; font: 15px ${FONT_FAMILIES.medium};
-    background: ${PALETTES.dark.primary}; color: ${PALETTES.dark.page};`;
+    background: ${PALETTES.dark.border}; color: ${PALETTES.dark.primary};`;
   document.body.append(toast);
   setTimeout(() => toast.remove(), TOAST_DURATION_MS);
 }

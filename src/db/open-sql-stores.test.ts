@@ -1,6 +1,6 @@
 import { openSqlStores } from './open-sql-stores';
 import { buildJob } from '../../test/support/builders';
-import { createSqlJsDatabase, exportDatabase } from '../../test/support/sql-js';
+import { createSqlJsDatabase } from '../../test/support/sql-js';
 
 async function createPopulatedDatabase() {
   const { sqlite, database } = await createSqlJsDatabase();
@@ -12,7 +12,7 @@ async function createPopulatedDatabase() {
 it('keeps the active job across a restart', async () => {
   const { sqlite } = await createPopulatedDatabase();
 
-  const { database } = await createSqlJsDatabase(exportDatabase(sqlite));
+  const { database } = await createSqlJsDatabase(sqlite.export());
   const { settingsStore } = await openSqlStores(database);
 
   expect(await settingsStore.getActiveJobId()).toBe('job-1');
@@ -21,10 +21,10 @@ it('keeps the active job across a restart', async () => {
 it('rejects a database with a newer schema and leaves it unchanged', async () => {
   const { sqlite, database } = await createPopulatedDatabase();
   sqlite.run('update __drizzle_migrations set created_at = created_at + 1');
-  const expected = exportDatabase(sqlite);
+  const expected = sqlite.export();
 
   await expect(openSqlStores(database)).rejects.toThrow('Schema version must be at most');
-  expect(Buffer.compare(exportDatabase(sqlite), expected)).toBe(0);
+  expect(Buffer.compare(sqlite.export(), expected)).toBe(0);
 });
 
 it('rolls back a migration that fails', async () => {

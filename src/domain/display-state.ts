@@ -3,9 +3,14 @@ import { getInspectionState } from './inspection-validity';
 import type { RuleContext } from './job-status';
 import { findLatestForMethod } from './method-records';
 import { evaluateMethod } from './ranking';
-import type { Inspection, JobRecord } from './record-types';
+import type { AccessTag, Inspection, JobRecord, Timestamp } from './record-types';
 import { getTagState } from './tag';
 import type { DisplayState } from './verdict-types';
+
+export function getTagDisplayState(tag: AccessTag, now: Timestamp): DisplayState {
+  const tagState = getTagState(tag, now);
+  return tagState === 'InDate' ? tag.verdictSnapshot.flag : tagState;
+}
 
 /** null until a method is chosen. */
 export function getDisplayState(
@@ -13,10 +18,7 @@ export function getDisplayState(
   { methods, now }: RuleContext,
 ): DisplayState | null {
   const { job, tag } = record;
-  if (tag) {
-    const tagState = getTagState(tag, now);
-    return tagState === 'InDate' ? tag.verdictSnapshot.flag : tagState;
-  }
+  if (tag) return getTagDisplayState(tag, now);
   if (job.chosenMethodId === null) return null;
 
   const method = getMethod(methods, job.chosenMethodId);

@@ -44,7 +44,7 @@ export function findDraftOutdatedReason(
 ): OutdatedReason | null {
   if (draft.startedAt === null) return null;
   const validUntil = calculateValidUntil(subject.method.class, draft.startedAt);
-  return findOutdatedReason({ ...draft, validUntil }, subject);
+  return findOutdatedReason({ ...draft, startedAt: draft.startedAt, validUntil }, subject);
 }
 
 /** An outdated draft keeps its notes and Fail answers; every other item must be answered again. */

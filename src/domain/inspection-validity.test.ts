@@ -47,6 +47,8 @@ describe('getInspectionState', () => {
   it.each([
     ['Passed', 'Pass', SHIFT_MS - 1],
     ['Expired', 'Pass', SHIFT_MS],
+    ['Passed', 'Pass', -3_600_000],
+    ['Expired', 'Pass', -3_600_001],
     ['Failed', 'Fail', SHIFT_MS],
   ])('returns %s for a %s after %p ms', (expected, result, elapsed_ms) => {
     const record = buildRecord({ inspections: [buildInspection({ result })] });

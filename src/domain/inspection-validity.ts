@@ -7,6 +7,8 @@ import type { Inspection, JobConditions, JobRecord, Timestamp } from './record-t
 
 const TOWER_VALIDITY_DAYS = 7;
 const SHIFT_HOURS = 12;
+/** One hour, which allows for a clock that is put back by hand in autumn. */
+const CLOCK_TOLERANCE_MS = 3_600_000;
 
 /** Why answers given earlier no longer describe the equipment. */
 export type OutdatedReason = 'HeightChanged' | 'FiguresChanged' | 'Expired';
@@ -30,14 +32,16 @@ export function hasExpired(validUntil: Timestamp, now: Timestamp): boolean {
 }
 
 export function findOutdatedReason(
-  inspection: Pick<Inspection, 'height_m' | 'figuresRevisionId' | 'validUntil'>,
+  inspection: Pick<Inspection, 'height_m' | 'figuresRevisionId' | 'startedAt' | 'validUntil'>,
   current: { method: AccessMethod; job: JobConditions; now: Timestamp },
 ): OutdatedReason | null {
   const { method, job, now } = current;
   // A tower at another height is another build.
   if (method.class === 'tower' && inspection.height_m !== job.height_m) return 'HeightChanged';
   if (inspection.figuresRevisionId !== (method.figuresRevisionId ?? null)) return 'FiguresChanged';
-  return hasExpired(inspection.validUntil, now) ? 'Expired' : null;
+  // The clock has been set back, so the inspection's age is unknown.
+  const isInFuture = inspection.startedAt - now > CLOCK_TOLERANCE_MS;
+  return isInFuture || hasExpired(inspection.validUntil, now) ? 'Expired' : null;
 }
 
 /** The latest inspection of `method` counts. A Fail never becomes outdated. */

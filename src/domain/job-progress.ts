@@ -16,26 +16,19 @@ export interface JobProgress {
   nextStep: JobStep;
 }
 
+/** For a Draft or Ready job. */
 export function getJobProgress(
   record: JobRecord,
   chosenMethodId: MethodId,
   context: RuleContext,
 ): JobProgress {
-  const hasPhoto = listMethodPhotos(record, chosenMethodId).length > 0;
-  if (record.job.status === 'Tagged') {
-    return {
-      isComplete: { Ground: true, Inspect: true, Photo: hasPhoto, Tag: true },
-      nextStep: 'Tag',
-    };
-  }
-
   const method = getMethod(context.methods, chosenMethodId);
   const needsPads = listReadinessBlockers(record, context).includes('PadsNeeded');
   const hasGroundCheck = findLatestForMethod(record.groundChecks, chosenMethodId) !== null;
   const isComplete = {
     Ground: hasGroundCheck ? !needsPads : assessJobGround(method, record).flag === 'Go',
     Inspect: getInspectionState(record, method, context.now) === 'Passed',
-    Photo: hasPhoto,
+    Photo: listMethodPhotos(record, chosenMethodId).length > 0,
     Tag: false,
   };
 

@@ -3,6 +3,7 @@ export type RuleErrorCode =
   | 'JobTagged'
   | 'JobNotTagged'
   | 'JobNotReady'
+  | 'TagSuperseded'
   | 'MethodNotSuitable'
   | 'InspectionIncomplete'
   | 'InspectionOutdated'

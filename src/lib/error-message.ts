@@ -9,6 +9,7 @@ const RULE_ERROR_MESSAGES: Record<RuleErrorCode, string> = {
   JobTagged: 'This job is tagged, so it cannot be changed. Duplicate it instead.',
   JobNotTagged: 'Finalise the job first.',
   JobNotReady: 'This job is not ready. See what is left to do.',
+  TagSuperseded: 'A newer tag replaces this one. Re-inspect that instead.',
   MethodNotSuitable: 'That method is Not Suitable for this job.',
   InspectionIncomplete: 'Answer every item first.',
   InspectionOutdated: 'These answers are out of date. Go through the checklist again.',

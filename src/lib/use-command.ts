@@ -7,8 +7,9 @@ import { useErrorToast } from './use-error-toast';
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export interface Command<Args extends unknown[] = []> {
-  /** Never rejects. Ignored while a run is pending, and just after one has succeeded. */
+  /** Never rejects. Ignored while `isPending`. */
   run: (...args: Args) => Promise<void>;
+  /** True during a run, and for a moment after one succeeds. */
   isPending: boolean;
   /** The latest run's failure, to show inline: a toast can be hidden by a modal. */
   errorMessage: string | null;
@@ -26,18 +27,21 @@ export function useCommand<Args extends unknown[] = []>(
     errorMessage: null,
   });
 
+  function releaseLock(errorMessage: string | null): void {
+    isLocked.current = false;
+    setStatus({ isPending: false, errorMessage });
+  }
+
   async function run(...args: Args): Promise<void> {
     if (isLocked.current) return;
     isLocked.current = true;
     setStatus({ isPending: true, errorMessage: null });
     try {
       await execute(...args);
-      setStatus({ isPending: false, errorMessage: null });
-      setTimeout(() => (isLocked.current = false), DOUBLE_TAP_INTERVAL_MS);
+      setTimeout(() => releaseLock(null), DOUBLE_TAP_INTERVAL_MS);
     } catch (error) {
       showError(error);
-      setStatus({ isPending: false, errorMessage: getErrorMessage(error, failureMessage) });
-      isLocked.current = false;
+      releaseLock(getErrorMessage(error, failureMessage));
     }
   }
 

@@ -1,32 +1,38 @@
+import type { Palette } from './tokens';
+
+type ColorToken = keyof Palette;
+
+export const TINT_FILL_ALPHA = 0.14;
+const TINT_BORDER_ALPHA = 0.4;
+
+const FILL_TOKENS: Partial<Record<ColorToken, ColorToken>> = {
+  accent: 'accentFill',
+  go: 'goFill',
+  check: 'checkFill',
+  danger: 'dangerFill',
+};
+
 /** `hexColor` is "#rrggbb". */
 export function parseChannels(hexColor: string): number[] {
   return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16));
 }
 
-function addAlpha(hexColor: string, alpha: number): string {
-  return `rgba(${parseChannels(hexColor).join(', ')}, ${alpha})`;
+/** The fill for a text colour. Daylight's text colours are too dark to show their hue as a fill. */
+export function getFillColor(palette: Palette, token: ColorToken): string {
+  return palette[FILL_TOKENS[token] ?? token];
 }
 
-export const TINT_FILL_ALPHA = 0.12;
-const TINT_BORDER_ALPHA = 0.4;
-
-interface TintStyle {
-  backgroundColor: string;
-  borderColor: string;
-}
-
-export function getTintStyle(hexColor: string): TintStyle {
-  return {
-    backgroundColor: addAlpha(hexColor, TINT_FILL_ALPHA),
-    borderColor: addAlpha(hexColor, TINT_BORDER_ALPHA),
-  };
-}
-
-/** A tint blended on to `surfaceColor`, for Paper's surfaces, which paint their fill twice on iOS. */
-export function getOpaqueTintStyle(hexColor: string, surfaceColor: string): TintStyle {
-  const surfaceChannels = parseChannels(surfaceColor);
-  const channels = parseChannels(hexColor).map((channel, index) =>
-    Math.round(channel * TINT_FILL_ALPHA + (surfaceChannels[index] ?? 0) * (1 - TINT_FILL_ALPHA)),
+/** The fill is blended on to the card colour: on iOS, Paper would paint a translucent one twice. */
+export function getTintStyle(
+  palette: Palette,
+  token: ColorToken,
+): { backgroundColor: string; borderColor: string } {
+  const cardChannels = parseChannels(palette.card);
+  const fillChannels = parseChannels(getFillColor(palette, token)).map((channel, index) =>
+    Math.round(channel * TINT_FILL_ALPHA + (cardChannels[index] ?? 0) * (1 - TINT_FILL_ALPHA)),
   );
-  return { ...getTintStyle(hexColor), backgroundColor: `rgb(${channels.join(', ')})` };
+  return {
+    backgroundColor: `rgb(${fillChannels.join(', ')})`,
+    borderColor: `rgba(${parseChannels(palette[token]).join(', ')}, ${TINT_BORDER_ALPHA})`,
+  };
 }

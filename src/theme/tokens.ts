@@ -23,6 +23,9 @@ export interface Palette {
   go: string;
   check: string;
   danger: string;
+  goFill: string;
+  checkFill: string;
+  dangerFill: string;
 }
 
 export const PALETTES: Record<ThemeName, Palette> = {
@@ -44,6 +47,9 @@ export const PALETTES: Record<ThemeName, Palette> = {
     go: '#4ade80',
     check: '#fbbf24',
     danger: '#f87171',
+    goFill: '#4ade80',
+    checkFill: '#fbbf24',
+    dangerFill: '#f87171',
   },
   daylight: {
     page: '#f4f4f5',
@@ -57,12 +63,15 @@ export const PALETTES: Record<ThemeName, Palette> = {
     body: '#27272a',
     muted: '#37373d',
     faint: '#43434a',
-    accent: '#03456b',
+    accent: '#03507d',
     accentFill: '#5cc8ff',
     onAccent: '#04202f',
-    go: '#084a22',
-    check: '#623400',
-    danger: '#7e1010',
+    go: '#075323',
+    check: '#763f00',
+    danger: '#8a0d0d',
+    goFill: '#22c55e',
+    checkFill: '#f5a50b',
+    dangerFill: '#ef4444',
   },
 };
 

@@ -4,7 +4,6 @@ import { startAppStore } from '../support/app-store-driver';
 import { createSampleDevice } from '../support/backup-device';
 import { runWithFault } from '../support/fault-injection';
 import { createSqlDevice, type SqlDevice } from '../support/sql-device';
-import { exportDatabase } from '../support/sql-js';
 
 let sampleDevice: SqlDevice;
 let sampleDatabaseBytes: Uint8Array;
@@ -12,7 +11,7 @@ let sampleDatabaseBytes: Uint8Array;
 beforeAll(async () => {
   sampleDevice = await createSampleDevice();
   await startAppStore(sampleDevice);
-  sampleDatabaseBytes = exportDatabase(sampleDevice.sqlite);
+  sampleDatabaseBytes = sampleDevice.sqlite.export();
 });
 
 function listTableNames({ sqlite }: SqlDevice) {

@@ -1,5 +1,4 @@
 import { drizzle } from 'drizzle-orm/sql-js';
-import type { Database } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { SqlDatabase } from '@/db/sql-database';
@@ -10,11 +9,4 @@ export async function createSqlJsDatabase(bytes?: Uint8Array) {
   const sqlite = new sqlJs.Database(bytes && new Uint8Array(bytes));
   const database: SqlDatabase = drizzle(sqlite);
   return { sqlite, database };
-}
-
-/** `export` reopens the connection, which resets every PRAGMA. */
-export function exportDatabase(sqlite: Database) {
-  const bytes = sqlite.export();
-  sqlite.run('pragma foreign_keys = on');
-  return bytes;
 }

@@ -1,4 +1,4 @@
-import { getDisplayState } from '@/domain/display-state';
+import { getTagDisplayState } from '@/domain/display-state';
 import type { RuleContext } from '@/domain/job-status';
 import type { Inspection, JobRecord } from '@/domain/record-types';
 import { listReinspectionFailures } from '@/domain/reinspection';
@@ -10,13 +10,12 @@ import type { ReportSubject } from './report-types';
 
 export function getTagSubject(record: JobRecord, rules: RuleContext): ReportSubject {
   const { job, tag } = record;
-  const state = getDisplayState(record, rules);
-  if (!tag?.setDownSnapshot.inspection || state === null) {
+  if (!tag?.setDownSnapshot.inspection) {
     throw new RuleError('JobNotTagged', `job ${job.id} has no tag`);
   }
   return {
     reference: formatTagReference(tag.id),
-    state,
+    state: getTagDisplayState(tag, rules.now),
     job,
     summary: getTagSummary(tag),
     inspection: tag.setDownSnapshot.inspection,

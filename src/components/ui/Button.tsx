@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
-import { getOpaqueTintStyle } from '@/theme/color';
+import { getTintStyle } from '@/theme/color';
 import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES, MAX_CONTROL_FONT_SCALE, RADII, type Palette } from '@/theme/tokens';
 
@@ -34,7 +34,7 @@ function getColors(variant: ButtonVariant | 'disabled', palette: Palette): Butto
     case 'secondary':
       return { tone: 'primary', backgroundColor: palette.raised, borderColor: palette.border };
     case 'danger':
-      return { tone: 'danger', ...getOpaqueTintStyle(palette.danger, palette.card) };
+      return { tone: 'danger', ...getTintStyle(palette, 'danger') };
     case 'disabled':
       return { tone: 'faint', backgroundColor: palette.divider, borderColor: palette.divider };
   }

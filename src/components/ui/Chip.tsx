@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
-import { getOpaqueTintStyle } from '@/theme/color';
+import { getTintStyle } from '@/theme/color';
 import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
@@ -24,7 +24,7 @@ function renderCheckIcon(): ReactNode {
 export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   const palette = usePalette();
   const surfaceColors = isSelected
-    ? getOpaqueTintStyle(palette.accent, palette.card)
+    ? getTintStyle(palette, 'accent')
     : { backgroundColor: palette.card, borderColor: palette.border };
   return (
     <PaperChip
@@ -35,7 +35,12 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
       onPress={() => onPress()}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       style={[styles.surface, surfaceColors]}
-      textStyle={[styles.label, { color: isSelected ? palette.accent : palette.body }]}
+      textStyle={[
+        styles.label,
+        isSelected
+          ? { color: palette.accent, marginLeft: 4 }
+          : { color: palette.body, marginLeft: 13 },
+      ]}
     >
       {label}
     </PaperChip>
@@ -46,8 +51,9 @@ const styles = StyleSheet.create({
   surface: { borderRadius: MIN_TOUCH_TARGET },
   label: {
     fontFamily: FONT_FAMILIES.medium,
-    fontSize: 15,
+    fontSize: 14,
     lineHeight: LINE_HEIGHT,
+    marginRight: 13,
     marginVertical: (MIN_TOUCH_TARGET - LINE_HEIGHT) / 2,
   },
 });

@@ -14,7 +14,7 @@ interface EmptyStateProps {
 
 export function IconIllustration({ icon }: { icon: IconComponent }): ReactNode {
   return (
-    <View className="size-20 items-center justify-center rounded-full border border-accent/40 bg-accent/10">
+    <View className="size-20 items-center justify-center rounded-full border border-accent/40 bg-accentFill/10">
       <Icon icon={icon} size={36} tone="accent" />
     </View>
   );

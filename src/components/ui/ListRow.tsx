@@ -15,7 +15,7 @@ interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   trailingIcon?: IconComponent;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** A row of a `RowsCard`. */
@@ -32,8 +32,8 @@ export function ListRow({
   const palette = usePalette();
   return (
     <List.Item
-      role={onPress ? 'button' : undefined}
-      onPress={onPress && (() => onPress())}
+      role="button"
+      onPress={() => onPress()}
       style={[styles.row, { borderColor: palette.divider }]}
       containerStyle={styles.container}
       contentStyle={styles.content}

@@ -19,7 +19,7 @@ interface NoticeProps {
 export function Notice({ tone, icon, title, message, children }: NoticeProps): ReactNode {
   const palette = usePalette();
   return (
-    <View className="gap-3 rounded-card border p-3" style={getTintStyle(palette[tone])}>
+    <View className="gap-3 rounded-card border p-3" style={getTintStyle(palette, tone)}>
       <View className="flex-row gap-2.5">
         <Icon icon={icon} size={20} tone={tone} />
         <View className="flex-1 gap-0.5">

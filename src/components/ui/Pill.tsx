@@ -18,7 +18,7 @@ export const Pill = memo(function Pill({ label, tone, icon }: PillProps): ReactN
   return (
     <View
       className="flex-row items-center gap-1 rounded-full border px-2 py-1"
-      style={getTintStyle(palette[tone])}
+      style={getTintStyle(palette, tone)}
     >
       {icon && <Icon icon={icon} size={15} tone={tone} />}
       <Text variant="tag" tone={tone}>

@@ -24,7 +24,7 @@ export function ScreenHeader({ title, subtitle, exit, children }: ScreenHeaderPr
       {exit === 'back' && <IconButton icon={ChevronLeftIcon} label="Back" onPress={navigateBack} />}
       {exit === 'close' && <IconButton icon={CloseIcon} label="Close" onPress={navigateBack} />}
       <View className="flex-1">
-        <Text role="heading" variant={isLarge ? 'title' : 'section'} numberOfLines={1}>
+        <Text role="heading" variant={isLarge ? 'title' : 'section'} numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (

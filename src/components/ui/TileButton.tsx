@@ -20,7 +20,7 @@ interface TileButtonProps {
 
 const TONES = { primary: 'onAccent', secondary: 'primary', completed: 'accent' } as const;
 
-/** An icon above a label. Shares a row equally with its siblings. */
+/** An icon above a label. Grows with its siblings to fill a row. */
 export function TileButton({
   icon,
   label,
@@ -38,13 +38,15 @@ export function TileButton({
       aria-busy={isPending}
       onPress={() => onPress()}
       style={{
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
+        justifyContent: 'center',
         borderRadius: RADII.control,
         borderWidth: 1,
         borderColor: isPrimary ? palette.accent : palette.border,
         backgroundColor: isPrimary ? palette.accentFill : palette.raised,
       }}
-      className="items-center gap-0.5 py-1.5"
+      className="items-center gap-0.5 p-1.5"
     >
       <View className="size-[22px] items-center justify-center">
         {isPending ? <ActivityIndicator color={palette[tone]} /> : <Icon icon={icon} tone={tone} />}

@@ -22,7 +22,7 @@ export function OutcomeNotice({ outcome }: { outcome: BackupOutcome }): ReactNod
   if (outcome.kind === 'failed') {
     return (
       <Notice
-        tone={outcome.code === 'Cancelled' ? 'faint' : 'danger'}
+        tone={outcome.code === 'Cancelled' ? 'muted' : 'danger'}
         icon={InfoIcon}
         message={getBackupErrorMessage(outcome.code)}
       />

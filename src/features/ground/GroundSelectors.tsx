@@ -63,7 +63,7 @@ export function GroundSelectors({
       </RowsCard>
       {allowable_tm2 < getSurface(selection.surfaceId).allowable_tm2 && (
         <Notice
-          tone="faint"
+          tone="muted"
           icon={InfoIcon}
           message={`This job has soft ground, so only ${formatPressure(allowable_tm2)} is allowed.`}
         />

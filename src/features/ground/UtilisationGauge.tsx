@@ -9,18 +9,18 @@ import type { Flag } from '@/domain/verdict-types';
 const FULL_SCALE_PCT = 120;
 
 const BANDS: { flag: Flag; start_pct: number; end_pct: number; className: string }[] = [
-  { flag: 'Go', start_pct: 0, end_pct: GO_UTILISATION_PCT, className: 'bg-go' },
+  { flag: 'Go', start_pct: 0, end_pct: GO_UTILISATION_PCT, className: 'bg-goFill' },
   {
     flag: 'Check',
     start_pct: GO_UTILISATION_PCT,
     end_pct: MAX_UTILISATION_PCT,
-    className: 'bg-check',
+    className: 'bg-checkFill',
   },
   {
     flag: 'NotSuitable',
     start_pct: MAX_UTILISATION_PCT,
     end_pct: FULL_SCALE_PCT,
-    className: 'bg-danger',
+    className: 'bg-dangerFill',
   },
 ];
 

@@ -20,7 +20,7 @@ export function AnswerButton({ value, isSelected, onPress }: AnswerButtonProps):
   const palette = usePalette();
   const { label, tone, icon } = ANSWER_STYLES[value];
   const colors = isSelected
-    ? { ...getTintStyle(palette[tone]), borderColor: palette[tone] }
+    ? { ...getTintStyle(palette, tone), borderColor: palette[tone] }
     : { backgroundColor: palette.raised, borderColor: palette.border };
   return (
     <Touchable

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import type { AnswerValue } from '@/domain/record-types';
 
 const SEGMENT_CLASSES: Record<AnswerValue, string> = {
-  Pass: 'bg-go',
-  Fail: 'bg-danger',
+  Pass: 'bg-goFill',
+  Fail: 'bg-dangerFill',
   NA: 'bg-muted',
 };
 

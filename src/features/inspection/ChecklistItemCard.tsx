@@ -44,7 +44,7 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   return (
     <Card
       className="gap-2.5 p-3.5"
-      style={value === 'Fail' && { borderColor: getTintStyle(palette.danger).borderColor }}
+      style={value === 'Fail' && { borderColor: getTintStyle(palette, 'danger').borderColor }}
       onLayout={({ nativeEvent }) => onOffsetChange(item.id, nativeEvent.layout.y)}
     >
       <View>

@@ -15,6 +15,7 @@ import { SURFACES } from '@/domain/catalogue';
 import { HAZARD_TYPES, type HazardType } from '@/domain/catalogue-types';
 import { formatPressure } from '@/domain/format';
 import { HAZARD_LABELS } from '@/domain/labels';
+import { usePalette } from '@/theme/ThemeProvider';
 import { RADII } from '@/theme/tokens';
 
 import type { JobFieldProps } from './job-form-schema';
@@ -75,6 +76,7 @@ export function HazardFields({ control }: JobFieldProps): ReactNode {
 }
 
 export function SurfaceField({ control }: JobFieldProps): ReactNode {
+  const palette = usePalette();
   const { field, fieldState } = useController({ control, name: 'surfaceId' });
   return (
     <Field
@@ -92,10 +94,15 @@ export function SurfaceField({ control }: JobFieldProps): ReactNode {
               aria-label={surface.name}
               aria-checked={isSelected}
               onPress={() => field.onChange(surface.id)}
-              style={{ flexGrow: 1, flexBasis: '40%', borderRadius: RADII.control }}
+              style={{
+                flexGrow: 1,
+                flexBasis: '40%',
+                borderRadius: RADII.control,
+                backgroundColor: palette.card,
+              }}
               className={clsx(
                 'grow justify-between gap-0.5 rounded-control border px-3 py-2.5',
-                isSelected ? 'border-accent/40 bg-accent/10' : 'border-border bg-primary/[0.03]',
+                isSelected ? 'border-accent/40 bg-accentFill/10' : 'border-border bg-accentFill/0',
               )}
             >
               <Text variant="label" tone={isSelected ? 'accent' : 'body'}>

@@ -9,7 +9,7 @@ export function InstructionList({ instructions }: { instructions: string[] }): R
     <Section title="Set it down">
       {instructions.map((instruction, index) => (
         <View key={instruction} accessible className="flex-row gap-3 py-0.5">
-          <View className="size-7 items-center justify-center rounded-full bg-accent/10">
+          <View className="size-7 items-center justify-center rounded-full bg-accentFill/10">
             <Text variant="tag" tone="accent">
               {index + 1}
             </Text>

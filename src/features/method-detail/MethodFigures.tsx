@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TABULAR_FIGURES, Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/use-is-narrow';
 import type { AccessMethod } from '@/domain/catalogue-types';
 import { assessJobGround } from '@/domain/ranking';
 import type { JobRecord } from '@/domain/record-types';
 
 import { listMethodFigures } from './method-figures';
-
-const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
 
 export function MethodFigures({
   method,
@@ -17,8 +16,7 @@ export function MethodFigures({
   method: AccessMethod;
   record: JobRecord;
 }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const columnCount = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
+  const columnCount = useIsNarrow() ? 2 : 3;
   const figures = listMethodFigures(method, record.job, assessJobGround(method, record).bearing);
 
   return (

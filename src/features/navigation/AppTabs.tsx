@@ -23,7 +23,7 @@ function createTabOptions(title: string, icon: IconComponent): BottomTabNavigati
         style={PILL_SIZE}
         className={clsx(
           'items-center justify-center rounded-full',
-          focused ? 'bg-accent/15' : 'bg-accent/0',
+          focused ? 'bg-accentFill/15' : 'bg-accentFill/0',
         )}
       >
         <Icon icon={icon} tone={focused ? 'accent' : 'muted'} />

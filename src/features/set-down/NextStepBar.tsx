@@ -18,7 +18,7 @@ import { getMethod } from '@/domain/catalogue';
 import type { MethodId } from '@/domain/catalogue-types';
 import { getJobProgress, JOB_STEPS, type JobStep } from '@/domain/job-progress';
 import { listReadinessBlockers } from '@/domain/job-status';
-import type { JobRecord, JobStatus } from '@/domain/record-types';
+import type { JobRecord } from '@/domain/record-types';
 import { getGroundRoute, getInspectionRoute, getTagRoute, getWorkfaceRoute } from '@/lib/routes';
 import { useCommand } from '@/lib/use-command';
 import { useActions } from '@/state/hooks/use-app-store';
@@ -30,12 +30,6 @@ const STEP_ICONS: Record<JobStep, IconComponent> = {
   Inspect: ChecklistIcon,
   Photo: CameraIcon,
   Tag: TagIcon,
-};
-
-const STATUS_MESSAGES: Record<JobStatus, string> = {
-  Draft: 'Its checks still hold. Confirm them to make it Ready.',
-  Ready: 'Ready to tag.',
-  Tagged: 'Tagged.',
 };
 
 interface StepButtonProps {
@@ -71,6 +65,7 @@ const StepButton = memo(function StepButton({
   );
 });
 
+/** How far a Draft or Ready job has come with its chosen method. */
 export function NextStepBar({
   record,
   methodId,
@@ -86,10 +81,13 @@ export function NextStepBar({
     await confirmSetDown(job.id);
   });
 
-  const [blocker] = job.status === 'Tagged' ? [] : listReadinessBlockers(record, rules);
+  const [blocker] = listReadinessBlockers(record, rules);
   const { isComplete, nextStep } = getJobProgress(record, methodId, rules);
   const isUnusable = blocker === 'MethodNotSuitable' || blocker === 'InspectionFailed';
   const canConfirm = job.status === 'Draft' && blocker === undefined;
+  const qualifiedMessage = canConfirm
+    ? 'Its checks still hold. Confirm them to make it Ready.'
+    : 'Ready to tag.';
 
   return (
     <>
@@ -99,7 +97,7 @@ export function NextStepBar({
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         <Text variant="label">{getMethod(rules.methods, methodId).name}. </Text>
-        {blocker ? BLOCKER_MESSAGES[blocker] : STATUS_MESSAGES[job.status]}
+        {blocker ? BLOCKER_MESSAGES[blocker] : qualifiedMessage}
       </Text>
       {canConfirm && (
         <Button variant="primary" label="Confirm set-down" onPress={confirmCommand.run} />

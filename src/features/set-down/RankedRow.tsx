@@ -1,21 +1,19 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EquipmentIcon } from '@/components/equipment/EquipmentIcon';
 import { FLAG_STYLES } from '@/components/flag-styles';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/components/ui/use-is-narrow';
 import type { AccessMethod } from '@/domain/catalogue-types';
 import { joinParts } from '@/domain/format';
 import type { Flag } from '@/domain/verdict-types';
 import { getMethodRoute } from '@/lib/routes';
 import { usePalette } from '@/theme/ThemeProvider';
-
-/** Below this width, in dp at the system font size, the flag goes under the text. */
-const MIN_WIDTH_FOR_TRAILING_FLAG = 350;
 
 /** Primitive props, so that a re-rank renders only the rows that it changes. */
 interface RankedRowProps {
@@ -38,10 +36,9 @@ export const RankedRow = memo(function RankedRow({
   isChosen,
 }: RankedRowProps): ReactNode {
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_FLAG;
+  const isNarrow = useIsNarrow();
   const flagPill = <Pill {...FLAG_STYLES[flag]} />;
-  const tone = isExcluded ? 'faint' : 'primary';
+  const tone = isExcluded ? 'muted' : 'primary';
   const marker = joinParts([isChosen && 'Selected', method.ownEquipment && 'Your equipment']);
   const reasonText = otherReasonCount > 0 ? `${reason} (+${otherReasonCount})` : reason;
   const label = [`Rank ${rank}`, method.name, FLAG_STYLES[flag].label, reasonText, marker];
@@ -52,7 +49,7 @@ export const RankedRow = memo(function RankedRow({
       onPress={() => router.navigate(getMethodRoute(method.id))}
       className={clsx(
         'min-h-16 flex-row items-center gap-1.5 border-t border-divider py-2.5 pl-1.5 pr-2.5',
-        isChosen ? 'bg-accent/10' : 'bg-accent/0',
+        isChosen ? 'bg-accentFill/10' : 'bg-accentFill/0',
       )}
     >
       <Text variant="mono" tone="muted" className="min-w-5 text-center">

@@ -51,6 +51,7 @@ export function Ranking({ record }: { record: JobRecord }): ReactNode {
       </ChipScroller>
       <Card>
         <HeightControl
+          key={job.id}
           height_m={job.height_m}
           savedHeight_m={record.job.height_m}
           isReadOnly={job.status === 'Tagged'}

@@ -20,7 +20,7 @@ export function RankingAdvice({ job, verdicts }: { job: Job; verdicts: Verdict[]
         />
       )}
       {isReachableFromGround(job.height_m) && (
-        <Notice tone="faint" icon={InfoIcon} message="Can you do this from the ground?" />
+        <Notice tone="muted" icon={InfoIcon} message="Can you do this from the ground?" />
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { JobNotices } from './JobNotices';
 import { NextStepBar } from './NextStepBar';
 import { NoJobScreen } from './NoJobScreen';
 import { Ranking } from './Ranking';
+import { TaggedBar } from './TaggedBar';
 
 export function SetDownScreen(): ReactNode {
   const record = useAppState((state) => state.activeRecord);
@@ -24,7 +25,13 @@ export function SetDownScreen(): ReactNode {
     <Screen
       scrollRef={scrollRef}
       header={<JobHeader job={record.job} />}
-      footer={chosenMethodId && <NextStepBar record={record} methodId={chosenMethodId} />}
+      footer={
+        record.tag ? (
+          <TaggedBar tag={record.tag} />
+        ) : (
+          chosenMethodId && <NextStepBar record={record} methodId={chosenMethodId} />
+        )
+      }
     >
       <JobNotices record={record} />
       <Ranking record={record} />

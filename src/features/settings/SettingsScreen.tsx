@@ -10,7 +10,6 @@ import {
   BackupIcon,
   ChevronRightIcon,
   InfoIcon,
-  RulerIcon,
   UserIcon,
   WrenchIcon,
 } from '@/components/ui/icons';
@@ -18,6 +17,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/format';
 import { formatDateTime } from '@/domain/format-date';
 import { formatInspector } from '@/domain/format-summary';
@@ -107,12 +107,10 @@ export function SettingsScreen(): ReactNode {
             />
           </View>
         </Field>
+        <Field label="Units">
+          <Text>Metric only: m, kg, kN and t/m²</Text>
+        </Field>
         <RowsCard>
-          <ListRow
-            leading={<Icon icon={RulerIcon} tone="muted" />}
-            title="Units"
-            description="Metric only: m, kg, kN and t/m²"
-          />
           <LinkRow
             icon={InfoIcon}
             title="About and safety"

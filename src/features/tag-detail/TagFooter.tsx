@@ -53,7 +53,7 @@ export function TagFooter(props: TagFooterProps): ReactNode {
   );
   const [mainName, ...otherNames] = listCommandNames(props);
   return (
-    <>
+    <View className="gap-2" style={{ pointerEvents: pendingName === null ? 'auto' : 'none' }}>
       {isPhotosAccessDenied && (
         <Notice
           tone="accent"
@@ -81,6 +81,6 @@ export function TagFooter(props: TagFooterProps): ReactNode {
         onPress={() => runCommand(mainName)}
       />
       {captureStages}
-    </>
+    </View>
   );
 }

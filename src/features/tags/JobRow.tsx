@@ -30,7 +30,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 function renderDeleteHint(): ReactNode {
   return (
-    <View aria-hidden className="w-28 items-center justify-center gap-1 bg-danger/15">
+    <View aria-hidden className="w-28 items-center justify-center gap-1 bg-dangerFill/15">
       <Icon icon={TrashIcon} tone="danger" />
       <Text variant="tag" tone="danger">
         Delete

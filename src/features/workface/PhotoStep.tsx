@@ -80,7 +80,7 @@ export function PhotoStep({ header, target, onPhoto }: PhotoStepProps): ReactNod
       footer={
         <>
           <FooterNote>
-            Stand square on. Get in the ground and something that you know the size of.
+            Stand square on. Include the ground and something of known size, like a door.
           </FooterNote>
           {errorText}
           <ButtonRow>

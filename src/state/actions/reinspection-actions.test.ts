@@ -41,6 +41,12 @@ async function getPreviousTagState() {
 }
 
 describe('startReinspection', () => {
+  it('rejects a tag whose successor exists', async () => {
+    await passAndFinalise(await startDraft());
+
+    await expect(startDraft()).rejects.toMatchObject({ code: 'TagSuperseded' });
+  });
+
   it('activates a linked Draft with the same method, pad and equipmentId', async () => {
     const jobId = await startDraft();
 

@@ -5,6 +5,7 @@ import { createInspectionDraft } from '@/domain/inspection-draft';
 import { createDraftJob } from '@/domain/job';
 import { findLatestForMethod } from '@/domain/method-records';
 import { listReinspectionFailures } from '@/domain/reinspection';
+import { RuleError } from '@/domain/rule-error';
 
 import type { ActionContext } from '../app-state';
 import { createActiveRecord, getRuleContext, loadTaggedRecord } from '../record-access';
@@ -21,6 +22,11 @@ export async function startReinspection(
   const { services, stores } = context;
   const previous = await loadTaggedRecord(context, previousJobId);
   const { methodId } = previous.tag.verdictSnapshot;
+
+  const { successorJobId } = previous.tag;
+  if (successorJobId !== null && (await stores.jobStore.getJob(successorJobId))) {
+    throw new RuleError('TagSuperseded', `job ${previousJobId} has successor ${successorJobId}`);
+  }
 
   const openJob = await stores.jobStore.findOpenReinspection(previousJobId);
   if (openJob) {

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { EquipmentIcon } from '@/components/equipment/EquipmentIcon';
 import { FLAG_STYLES } from '@/components/flag-styles';
 import { RowsCard } from '@/components/ui/Card';
-import { ChevronRightIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
@@ -46,7 +45,7 @@ export function NextBestMethod({ record, failedMethodId }: NextBestMethodProps):
             title={getMethod(methods, verdict.methodId).name}
             description={verdict.reasons[0]}
             trailing={<Pill {...FLAG_STYLES[verdict.flag]} />}
-            trailingIcon={ChevronRightIcon}
+
             onPress={() => openCommand.run(verdict.methodId)}
           />
         </RowsCard>

@@ -6,6 +6,7 @@ import type { Tone } from '@/components/ui/Text';
 import type { AccessMethod } from '@/domain/catalogue-types';
 import { getHeightLimit } from '@/domain/geometry';
 import type { Flag } from '@/domain/verdict-types';
+import { getFillColor } from '@/theme/color';
 import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES } from '@/theme/tokens';
 
@@ -67,13 +68,13 @@ export const ReachBar = memo(function ReachBar({
         {...shape}
         y={usableTop}
         height={bottom - usableTop}
-        fill={palette[tone]}
+        fill={getFillColor(palette, tone)}
         fillOpacity={fillOpacity}
       />
       <Rect {...shape} y={top} height={bottom - top} fill="none" stroke={palette[tone]} />
       <SvgText
         transform={`translate(4 ${labelBottom}) rotate(-90)`}
-        fill={palette[isLabelInside && appearance === 'Go' ? 'card' : labelTone]}
+        fill={palette[isLabelInside && appearance === 'Go' ? 'onAccent' : labelTone]}
         fontFamily={appearance === 'Go' ? FONT_FAMILIES.semibold : FONT_FAMILIES.regular}
         fontSize={12}
       >
