@@ -122,8 +122,9 @@ const SELECTION_STATES: Record<string, ScreenState> = {
   'method-expanded': {
     url: `/method/boom_lift?${SAMPLES}`,
     prepare: pressButtons('Expand'),
-    text: 'Set it down',
+    text: /Ranked \d/,
   },
+  'method-instructions': { url: `/method/tower_wide?${SAMPLES}`, text: 'Set it down' },
   'method-read-only': { url: '/method/scissor_electric?sample=1', text: 'Read-only' },
   ground: { url: `/ground?methodId=boom_lift&${SAMPLES}`, text: 'Square pad' },
   'ground-calculator': { url: '/ground', text: 'Calculator only' },

@@ -15,7 +15,7 @@ function renderCommand(execute) {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   function runAfter(delay_ms = 0) {
-    jest.advanceTimersByTime(delay_ms);
+    act(() => jest.advanceTimersByTime(delay_ms));
     return act(async () => void result.current.run());
   }
   return { result, toasts, runAfter };

@@ -9,8 +9,14 @@ export function getRuleContext({ services, state }: ActionContext): RuleContext 
   return { methods: state.getState().methods, now: services.getCurrentTime() };
 }
 
-export async function loadRecord({ stores }: ActionContext, jobId: string): Promise<JobRecord> {
-  const record = await stores.jobStore.getJob(jobId);
+/** The active record comes from memory, where every action publishes what it stores. */
+export async function loadRecord(
+  { stores, state }: ActionContext,
+  jobId: string,
+): Promise<JobRecord> {
+  const { activeRecord } = state.getState();
+  const record =
+    activeRecord?.job.id === jobId ? activeRecord : await stores.jobStore.getJob(jobId);
   if (record === null) throw new RuleError('JobNotFound', `no job with id ${jobId}`);
   return record;
 }

@@ -16,6 +16,8 @@ interface ChipProps {
 }
 
 const LINE_HEIGHT = 20;
+/** On a press, Paper would animate an elevation of 0 to 0, with a render on every frame. */
+const THEME_OVERRIDE = { animation: { scale: 0 } };
 
 function renderCheckIcon(): ReactNode {
   return <Icon icon={CheckIcon} size={18} tone="accent" />;
@@ -29,6 +31,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   return (
     <PaperChip
       mode="outlined"
+      theme={THEME_OVERRIDE}
       accessibilityLabel={label}
       selected={isSelected}
       icon={isSelected ? renderCheckIcon : undefined}

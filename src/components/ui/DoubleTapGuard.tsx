@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+
+import { TouchBlocker } from './TouchBlocker';
 
 /** Android's longest interval between the two taps of a double tap. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -22,9 +23,5 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode
     }, []),
   );
 
-  return (
-    <View className="gap-2" style={{ pointerEvents: isTouchable ? 'auto' : 'none' }}>
-      {children}
-    </View>
-  );
+  return <TouchBlocker isBlocked={!isTouchable}>{children}</TouchBlocker>;
 }

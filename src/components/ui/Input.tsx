@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useState, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
@@ -21,7 +21,7 @@ function getBorderClassName(isInvalid: boolean, isFocused: boolean): string {
   return isFocused ? 'border-accent' : 'border-inputBorder';
 }
 
-export function Input({
+export const Input = memo(function Input({
   label,
   icon,
   suffix,
@@ -59,4 +59,4 @@ export function Input({
       )}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { navigateBack } from '@/lib/navigation';
@@ -17,7 +17,12 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, exit, children }: ScreenHeaderProps): ReactNode {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  subtitle,
+  exit,
+  children,
+}: ScreenHeaderProps): ReactNode {
   const isLarge = exit === undefined && subtitle === undefined;
   return (
     <View className="min-h-[72px] flex-row items-center gap-2.5 py-2.5">
@@ -41,4 +46,4 @@ export function ScreenHeader({ title, subtitle, exit, children }: ScreenHeaderPr
       {children}
     </View>
   );
-}
+});

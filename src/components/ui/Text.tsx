@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -53,7 +53,7 @@ export function getTextClassName(variant: Variant, tone: Tone): string {
   return clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone]);
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'primary',
   className,
@@ -68,4 +68,4 @@ export function Text({
       {...textProps}
     />
   );
-}
+});

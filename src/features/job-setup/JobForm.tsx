@@ -21,7 +21,8 @@ import {
   jobFormSchema,
   type JobFormValues,
 } from './job-form-schema';
-import { HazardFields, LocationField, SurfaceField } from './SiteFields';
+import { HazardFields, LocationField } from './SiteFields';
+import { SurfaceField } from './SurfaceField';
 import { DutyField, TaskField } from './WorkFields';
 
 /** `job` is null for a new job. */

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -6,17 +5,9 @@ import { View } from 'react-native';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
-import { CheckIcon } from '@/components/ui/icons';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { SURFACES } from '@/domain/catalogue';
 import { HAZARD_TYPES, type HazardType } from '@/domain/catalogue-types';
-import { formatPressure } from '@/domain/format';
 import { HAZARD_LABELS } from '@/domain/labels';
-import { usePalette } from '@/theme/ThemeProvider';
-import { RADII } from '@/theme/tokens';
 
 import type { JobFieldProps } from './job-form-schema';
 
@@ -71,53 +62,6 @@ export function HazardFields({ control }: JobFieldProps): ReactNode {
           onChange={doorField.onChange}
         />
       )}
-    </Field>
-  );
-}
-
-export function SurfaceField({ control }: JobFieldProps): ReactNode {
-  const palette = usePalette();
-  const { field, fieldState } = useController({ control, name: 'surfaceId' });
-  return (
-    <Field
-      label="Ground"
-      hint="The weakest surface under any foot or wheel."
-      errorMessage={fieldState.error?.message}
-    >
-      <View role="radiogroup" aria-label="Ground" className="flex-row flex-wrap gap-2">
-        {SURFACES.map((surface) => {
-          const isSelected = surface.id === field.value;
-          return (
-            <Touchable
-              key={surface.id}
-              role="radio"
-              aria-label={surface.name}
-              aria-checked={isSelected}
-              onPress={() => field.onChange(surface.id)}
-              style={{
-                flexGrow: 1,
-                flexBasis: '40%',
-                borderRadius: RADII.control,
-                backgroundColor: palette.card,
-              }}
-              className={clsx(
-                'grow justify-between gap-0.5 rounded-control border px-3 py-2.5',
-                isSelected ? 'border-accent/40 bg-accentFill/10' : 'border-border bg-accentFill/0',
-              )}
-            >
-              <Text variant="label" tone={isSelected ? 'accent' : 'body'}>
-                {surface.name}
-              </Text>
-              <View className="flex-row items-center justify-between">
-                <Text variant="mono" tone="muted">
-                  {formatPressure(surface.allowable_tm2)}
-                </Text>
-                {isSelected && <Icon icon={CheckIcon} size={18} tone="accent" />}
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
     </Field>
   );
 }

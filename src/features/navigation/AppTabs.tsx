@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,21 +14,31 @@ import { usePhotoRecovery } from './use-photo-recovery';
 const TAB_BAR_HEIGHT = 62;
 const PILL_SIZE = { width: 56, height: 28 };
 
+const TabIcon = memo(function TabIcon({
+  icon,
+  isActive,
+}: {
+  icon: IconComponent;
+  isActive: boolean;
+}): ReactNode {
+  return (
+    <View
+      style={PILL_SIZE}
+      className={clsx(
+        'items-center justify-center rounded-full',
+        isActive ? 'bg-accentFill/15' : 'bg-accentFill/0',
+      )}
+    >
+      <Icon icon={icon} tone={isActive ? 'accent' : 'muted'} />
+    </View>
+  );
+});
+
 function createTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: `${title} tab`,
-    tabBarIcon: ({ focused }) => (
-      <View
-        style={PILL_SIZE}
-        className={clsx(
-          'items-center justify-center rounded-full',
-          focused ? 'bg-accentFill/15' : 'bg-accentFill/0',
-        )}
-      >
-        <Icon icon={icon} tone={focused ? 'accent' : 'muted'} />
-      </View>
-    ),
+    tabBarIcon: ({ focused }) => <TabIcon icon={icon} isActive={focused} />,
   };
 }
 

@@ -21,7 +21,6 @@ interface RankedRowProps {
   method: AccessMethod;
   flag: Flag;
   reason: string;
-  otherReasonCount: number;
   isExcluded: boolean;
   isChosen: boolean;
 }
@@ -31,7 +30,6 @@ export const RankedRow = memo(function RankedRow({
   method,
   flag,
   reason,
-  otherReasonCount,
   isExcluded,
   isChosen,
 }: RankedRowProps): ReactNode {
@@ -40,12 +38,11 @@ export const RankedRow = memo(function RankedRow({
   const flagPill = <Pill {...FLAG_STYLES[flag]} />;
   const tone = isExcluded ? 'muted' : 'primary';
   const marker = joinParts([isChosen && 'Selected', method.ownEquipment && 'Your equipment']);
-  const reasonText = otherReasonCount > 0 ? `${reason} (+${otherReasonCount})` : reason;
-  const label = [`Rank ${rank}`, method.name, FLAG_STYLES[flag].label, reasonText, marker];
+  const labelParts = [`Rank ${rank}`, method.name, FLAG_STYLES[flag].label, reason, marker];
 
   return (
     <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(getMethodRoute(method.id))}
       className={clsx(
         'min-h-16 flex-row items-center gap-1.5 border-t border-divider py-2.5 pl-1.5 pr-2.5',
@@ -66,7 +63,7 @@ export const RankedRow = memo(function RankedRow({
           {method.name}
         </Text>
         <Text variant="small" tone="muted">
-          {reasonText}
+          {reason}
         </Text>
         {isNarrow && <View className="mt-1 flex-row">{flagPill}</View>}
       </View>

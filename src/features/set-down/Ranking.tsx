@@ -1,65 +1,92 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 
 import { TaskChips } from '@/components/TaskChips';
 import { Card } from '@/components/ui/Card';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { getMethod } from '@/domain/catalogue';
-import type { TaskKind } from '@/domain/catalogue-types';
+import type { MethodId, TaskKind } from '@/domain/catalogue-types';
 import { rankMethods } from '@/domain/ranking';
 import type { JobRecord } from '@/domain/record-types';
 import { useAppState } from '@/state/hooks/use-app-store';
 
+import type { BarAppearance } from './chart/ReachBar';
 import { ReachChart } from './chart/ReachChart';
 import { HeightControl } from './HeightControl';
 import type { RankedMethod } from './ranked-method';
 import { RankedList } from './RankedList';
 import { RankingAdvice } from './RankingAdvice';
+import { selectRankedHeight } from './use-height-editor';
 import { useTopMethodAnnouncement } from './use-top-method-announcement';
 
-/** The selected task chip, which does not carry over to another job, and its toggle. */
-function useTaskFilter(jobId: string): [TaskKind | null, (taskKind: TaskKind) => void] {
-  const [filter, setFilter] = useState<{ jobId: string; taskKind: TaskKind } | null>(null);
-  const selectedTaskKind = filter?.jobId === jobId ? filter.taskKind : null;
-  const toggleTaskKind = useCallback(
-    (taskKind: TaskKind) => setFilter(taskKind === selectedTaskKind ? null : { jobId, taskKind }),
-    [jobId, selectedTaskKind],
+function mapBarAppearances(rankedMethods: RankedMethod[]): Map<MethodId, BarAppearance> {
+  return new Map(
+    rankedMethods
+      .filter(({ isVisible }) => isVisible)
+      .map(({ verdict }) => [verdict.methodId, verdict.excluded ? 'Excluded' : verdict.flag]),
   );
-  return [selectedTaskKind, toggleTaskKind];
 }
 
-export function Ranking({ record }: { record: JobRecord }): ReactNode {
+/** The only component that renders in full on each step of a drag. */
+function LiveRanking({
+  record,
+  taskKind,
+}: {
+  record: JobRecord;
+  taskKind: TaskKind | null;
+}): ReactNode {
   const methods = useAppState((state) => state.methods);
-  const previewHeight_m = useAppState((state) => state.previewHeight_m);
-  const [taskKind, toggleTaskKind] = useTaskFilter(record.job.id);
+  const job = { ...record.job, height_m: useAppState(selectRankedHeight) };
+  const isReadOnly = job.status === 'Tagged';
 
-  const job = { ...record.job, height_m: previewHeight_m ?? record.job.height_m };
   const verdicts = rankMethods({ ...record, job, methods });
-  const rankedMethods = verdicts.map((verdict, index): RankedMethod => ({
-    rank: index + 1,
-    method: getMethod(methods, verdict.methodId),
-    verdict,
-  }));
-  const visibleMethods = rankedMethods.filter(
-    ({ method }) => taskKind === null || method.taskKinds.includes(taskKind),
-  );
+  const rankedMethods = verdicts.map((verdict): RankedMethod => {
+    const method = getMethod(methods, verdict.methodId);
+    return { method, verdict, isVisible: taskKind === null || method.taskKinds.includes(taskKind) };
+  });
   useTopMethodAnnouncement(rankedMethods[0]);
 
   return (
     <>
-      <ChipScroller>
-        <TaskChips selectedTaskKind={taskKind} onPress={toggleTaskKind} />
-      </ChipScroller>
       <Card>
         <HeightControl
           key={job.id}
           height_m={job.height_m}
           savedHeight_m={record.job.height_m}
-          isReadOnly={job.status === 'Tagged'}
+          isReadOnly={isReadOnly}
         />
-        <ReachChart job={job} methods={methods} visibleMethods={visibleMethods} />
+        <ReachChart
+          methods={methods}
+          appearances={mapBarAppearances(rankedMethods)}
+          isIndoors={job.isIndoors}
+          isReadOnly={isReadOnly}
+        />
       </Card>
       <RankingAdvice job={job} verdicts={verdicts} />
-      <RankedList rankedMethods={visibleMethods} chosenMethodId={job.chosenMethodId} />
+      <RankedList rankedMethods={rankedMethods} chosenMethodId={job.chosenMethodId} />
     </>
   );
 }
+
+export const Ranking = memo(function Ranking({ record }: { record: JobRecord }): ReactNode {
+  const jobId = record.job.id;
+  // The chip belongs to one job, and does not carry over to the next.
+  const [filter, setFilter] = useState<{ jobId: string; taskKind: TaskKind } | null>(null);
+  const selectedTaskKind = filter?.jobId === jobId ? filter.taskKind : null;
+
+  const toggleTaskKind = useCallback(
+    (taskKind: TaskKind) =>
+      setFilter((previous) =>
+        previous?.jobId === jobId && previous.taskKind === taskKind ? null : { jobId, taskKind },
+      ),
+    [jobId],
+  );
+
+  return (
+    <>
+      <ChipScroller>
+        <TaskChips selectedTaskKind={selectedTaskKind} onPress={toggleTaskKind} />
+      </ChipScroller>
+      <LiveRanking record={record} taskKind={selectedTaskKind} />
+    </>
+  );
+});

@@ -1,8 +1,14 @@
 import { useMemo } from 'react';
 
-import { stepHeight } from '@/domain/measurement-input';
+import { HEIGHT_RANGE_M, stepHeight } from '@/domain/measurement-input';
 import { useErrorToast } from '@/lib/use-error-toast';
+import type { AppState } from '@/state/app-state';
 import { useAppStore } from '@/state/hooks/use-app-store';
+
+/** The height that the active job is ranked at. */
+export function selectRankedHeight({ previewHeight_m, activeRecord }: AppState): number {
+  return previewHeight_m ?? activeRecord?.job.height_m ?? HEIGHT_RANGE_M.min;
+}
 
 export interface HeightEditor {
   previewHeight: (height_m: number | null) => void;
@@ -22,9 +28,7 @@ export function useHeightEditor(): HeightEditor {
     }
 
     function commitStep(direction: 1 | -1): void {
-      const { previewHeight_m, activeRecord } = state.getState();
-      if (activeRecord === null) return;
-      actions.previewHeight(stepHeight(previewHeight_m ?? activeRecord.job.height_m, direction));
+      actions.previewHeight(stepHeight(selectRankedHeight(state.getState()), direction));
       commitHeight();
     }
 

@@ -184,6 +184,12 @@ describe('on a Tagged job', () => {
     expect(queryButton('Edit job')).not.toBeOnTheScreen();
   });
 
+  it('shows that its tag has expired', async () => {
+    await startWithJob({ ...TAGGED_JOB, tag: { ...TAGGED_JOB.tag, validUntil: 0 } });
+
+    expect(screen.getByText('Expired')).toBeVisible();
+  });
+
   it('ignores a drag and a screen-reader action', async () => {
     const device = await startWithJob(TAGGED_JOB);
     await dragHeightRule(2.8, 9);

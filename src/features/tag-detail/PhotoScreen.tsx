@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Image } from 'react-native';
 
 import { QueryFallbackScreen } from '@/components/QueryFallback';
@@ -18,7 +18,7 @@ import { navigateBack } from '@/lib/navigation';
 import { useServices } from '@/lib/services-context';
 import { useCommand } from '@/lib/use-command';
 import { useActions } from '@/state/hooks/use-app-store';
-import { useInitialQuery } from '@/state/hooks/use-query';
+import { useInitialJobRecord } from '@/state/hooks/use-job-record';
 
 function PhotoViewer({ photo, job }: { photo: WorkfacePhoto; job: Job }): ReactNode {
   const { files } = useServices();
@@ -65,8 +65,7 @@ function PhotoViewer({ photo, job }: { photo: WorkfacePhoto; job: Job }): ReactN
 
 export function PhotoScreen(): ReactNode {
   const { jobId, photoId } = useLocalSearchParams<{ jobId: string; photoId: string }>();
-  const { loadRecord } = useActions();
-  const query = useInitialQuery(useCallback(() => loadRecord(jobId), [loadRecord, jobId]));
+  const query = useInitialJobRecord(jobId);
   if (!query.data) return <QueryFallbackScreen title="Photo" query={query} />;
   const photo = query.data.photos.find(({ id }) => id === photoId);
   return photo ? <PhotoViewer photo={photo} job={query.data.job} /> : <UnknownRoute />;

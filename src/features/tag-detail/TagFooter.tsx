@@ -14,6 +14,7 @@ import {
 } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { TileButton } from '@/components/ui/TileButton';
+import { TouchBlocker } from '@/components/ui/TouchBlocker';
 import type { JobRecord, Timestamp } from '@/domain/record-types';
 import { getTagState } from '@/domain/tag';
 
@@ -53,7 +54,7 @@ export function TagFooter(props: TagFooterProps): ReactNode {
   );
   const [mainName, ...otherNames] = listCommandNames(props);
   return (
-    <View className="gap-2" style={{ pointerEvents: pendingName === null ? 'auto' : 'none' }}>
+    <TouchBlocker isBlocked={pendingName !== null}>
       {isPhotosAccessDenied && (
         <Notice
           tone="accent"
@@ -81,6 +82,6 @@ export function TagFooter(props: TagFooterProps): ReactNode {
         onPress={() => runCommand(mainName)}
       />
       {captureStages}
-    </View>
+    </TouchBlocker>
   );
 }

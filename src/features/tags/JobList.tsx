@@ -14,41 +14,47 @@ import { View } from 'react-native';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
 import { formatDayHeading } from '@/domain/format-date';
-import type { Timestamp } from '@/domain/record-types';
-import { useCurrentTime } from '@/lib/use-current-time';
+import { useRuleContext } from '@/state/hooks/use-rule-context';
 
 import { groupByDay, type DayGroupedItem } from './group-by-day';
+import { createJobRowModel, type JobRowModel } from './job-row-model';
 import { JobRow } from './JobRow';
 import { SupersededTags } from './SupersededTags';
 import type { LoadedList } from './use-job-list';
 
-/** One slice of a day's card, below the day's heading if it is the first. */
+/** In dp: about two rows beyond the visible ones. */
+const DRAW_DISTANCE = 200;
+
+interface JobListEntryProps extends JobRowModel {
+  /** null unless the job is the first of its day. */
+  dayHeading: string | null;
+  isLastOfDay: boolean;
+  hasSupersededTags: boolean;
+}
+
+/** One slice of a day's card. */
 const JobListEntry = memo(function JobListEntry({
-  record,
-  listedAt,
-  hasSupersededTags,
-  isFirstOfDay,
+  dayHeading,
   isLastOfDay,
-  now,
-}: DayGroupedItem & { now: Timestamp }): ReactNode {
+  hasSupersededTags,
+  ...job
+}: JobListEntryProps): ReactNode {
   return (
     <Column className={clsx(isLastOfDay && 'pb-3')}>
-      {isFirstOfDay && (
+      {dayHeading !== null && (
         <Text role="heading" variant="caption" tone="muted" className="py-2">
-          {formatDayHeading(listedAt, now)}
+          {dayHeading}
         </Text>
       )}
       <View
         className={clsx(
           'overflow-hidden border-x border-t border-border bg-card',
-          isFirstOfDay && 'rounded-t-card',
+          dayHeading !== null && 'rounded-t-card',
           isLastOfDay && 'rounded-b-card border-b',
         )}
       >
-        <JobRow record={record} listedAt={listedAt} now={now} />
-        {hasSupersededTags && (
-          <SupersededTags key={record.job.id} successorJobId={record.job.id} now={now} />
-        )}
+        <JobRow {...job} />
+        {hasSupersededTags && <SupersededTags key={job.id} successorJobId={job.id} />}
       </View>
     </Column>
   );
@@ -65,14 +71,19 @@ export function JobList({
   list: LoadedList;
   onEndReached: () => void;
 }): ReactNode {
-  const now = useCurrentTime();
+  const { methods, now } = useRuleContext();
   const listRef = useRef<FlashListRef<DayGroupedItem>>(null);
   const items = useMemo(() => groupByDay(list.items), [list.items]);
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<DayGroupedItem>): ReactElement => (
-      <JobListEntry {...item} now={now} />
+      <JobListEntry
+        {...createJobRowModel(item, { methods, now })}
+        dayHeading={item.isFirstOfDay ? formatDayHeading(item.listedAt, now) : null}
+        isLastOfDay={item.isLastOfDay}
+        hasSupersededTags={item.hasSupersededTags}
+      />
     ),
-    [now],
+    [methods, now],
   );
 
   useEffect(() => {
@@ -87,7 +98,8 @@ export function JobList({
       keyExtractor={getItemKey}
       renderItem={renderItem}
       onEndReached={onEndReached}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={0.5}
+      drawDistance={DRAW_DISTANCE}
       // Otherwise a new job would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -11,14 +11,11 @@ import { Pill, type PillProps } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDeleteJob } from '@/components/use-delete-job';
-import { getMethod } from '@/domain/catalogue';
-import { getDisplayState } from '@/domain/display-state';
-import { joinParts } from '@/domain/format';
-import { formatTime } from '@/domain/format-date';
-import type { JobRecord, JobStatus, Timestamp } from '@/domain/record-types';
+import type { JobStatus } from '@/domain/record-types';
 import { getTagRoute } from '@/lib/routes';
-import { useAppState } from '@/state/hooks/use-app-store';
 import { usePalette } from '@/theme/ThemeProvider';
+
+import type { JobRowModel } from './job-row-model';
 
 const STATUS_STYLES: Record<JobStatus, PillProps> = {
   Draft: { label: 'Draft', tone: 'muted' },
@@ -39,29 +36,13 @@ function renderDeleteHint(): ReactNode {
   );
 }
 
-interface JobRowProps {
-  record: JobRecord;
-  listedAt: Timestamp;
-  now: Timestamp;
-}
-
-export function JobRow({ record, listedAt, now }: JobRowProps): ReactNode {
+export const JobRow = memo(function JobRow(job: JobRowModel): ReactNode {
+  const { details, methodId, state } = job;
   const palette = usePalette();
-  const methods = useAppState((state) => state.methods);
   const deleteJob = useDeleteJob();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The row moves with the pointer, so the end of a swipe must not count as a press on it.
   const [isSwiping, setIsSwiping] = useState(false);
-
-  const { job, tag } = record;
-  const method =
-    tag?.setDownSnapshot.method ?? (job.chosenMethodId && getMethod(methods, job.chosenMethodId));
-  const state = getDisplayState(record, { methods, now });
-  const details = joinParts([
-    method?.name ?? 'No method yet',
-    tag?.setDownSnapshot.inspection?.equipmentId,
-    formatTime(listedAt),
-  ]);
 
   function handleSwipe(): void {
     swipeableRef.current?.close();
@@ -88,8 +69,8 @@ export function JobRow({ record, listedAt, now }: JobRowProps): ReactNode {
         style={{ backgroundColor: palette.card }}
         className="flex-row items-center gap-3 p-3.5"
       >
-        {method ? (
-          <EquipmentIcon methodId={method.id} size={32} color={palette.primary} />
+        {methodId ? (
+          <EquipmentIcon methodId={methodId} size={32} color={palette.primary} />
         ) : (
           <Icon icon={RulerIcon} size={32} tone="faint" />
         )}
@@ -109,4 +90,4 @@ export function JobRow({ record, listedAt, now }: JobRowProps): ReactNode {
       </Touchable>
     </Swipeable>
   );
-}
+});

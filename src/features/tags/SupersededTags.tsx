@@ -9,11 +9,9 @@ import { ChevronDownIcon, ChevronUpIcon } from '@/components/ui/icons';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { getDisplayState } from '@/domain/display-state';
 import { formatDateTime } from '@/domain/format-date';
-import type { Timestamp } from '@/domain/record-types';
 import { getTagRoute } from '@/lib/routes';
-import { useAppState, useAppStore } from '@/state/hooks/use-app-store';
+import { useAppStore } from '@/state/hooks/use-app-store';
 import { useFocusedQuery } from '@/state/hooks/use-query';
 
 const PAGE_SIZE = 10;
@@ -22,12 +20,10 @@ const ROW_CLASS_NAME =
 
 interface SupersededTagsProps {
   successorJobId: string;
-  now: Timestamp;
 }
 
-function SupersededRows({ successorJobId, now }: SupersededTagsProps): ReactNode {
+function SupersededRows({ successorJobId }: SupersededTagsProps): ReactNode {
   const { queries } = useAppStore();
-  const methods = useAppState((state) => state.methods);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   // The extra row shows whether there are more.
   const query = useFocusedQuery(
@@ -49,7 +45,7 @@ function SupersededRows({ successorJobId, now }: SupersededTagsProps): ReactNode
           <Text variant="small" tone="body" className="flex-1">
             {formatDateTime(listedAt)}
           </Text>
-          <Pill {...FLAG_STYLES[getDisplayState(record, { methods, now }) ?? 'Superseded']} />
+          <Pill {...FLAG_STYLES[record.tag?.reinspectionOutcome?.result ?? 'Superseded']} />
         </Touchable>
       ))}
       {query.data.length > rowCount && (

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
 import type { JobFilter, JobPage } from '@/db/store-types';
@@ -7,7 +8,7 @@ import { useErrorToast } from '@/lib/use-error-toast';
 import { useAppStore } from '@/state/hooks/use-app-store';
 import { useFocusedQuery, type Query } from '@/state/hooks/use-query';
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 12;
 
 export type StatusFilter = JobStatus | 'In date';
 
@@ -32,6 +33,7 @@ function createFilter({ searchText, statusFilter }: ListCriteria, now: Timestamp
 export function useJobList(
   criteria: ListCriteria,
 ): Query<LoadedList> & { loadNextPage: () => void } {
+  const navigation = useNavigation();
   const { getCurrentTime } = useServices();
   const { queries } = useAppStore();
   const showError = useErrorToast('Could not load older tags. Scroll to try again.');
@@ -59,7 +61,8 @@ export function useJobList(
   const list = extension && extension.base === base ? extension.list : base;
 
   function loadNextPage(): void {
-    if (!base || !list?.nextCursor) return;
+    // A covered list can measure its rows as empty, and would then ask for every page.
+    if (!base || !list?.nextCursor || !navigation.isFocused()) return;
     const filter = createFilter(list.criteria, getCurrentTime());
     queries.listJobs({ filter, cursor: list.nextCursor, limit: PAGE_SIZE }).then((page) => {
       const items = [...list.items, ...page.items];

@@ -12,7 +12,7 @@ import { FONT_FAMILIES } from '@/theme/tokens';
 
 import { BASELINE_Y, convertHeightToY } from './chart-scale';
 
-type BarAppearance = Flag | 'Excluded';
+export type BarAppearance = Flag | 'Excluded';
 
 const BAR_STYLES: Record<BarAppearance, { tone: Tone; fillOpacity: number; labelTone: Tone }> = {
   Go: { tone: 'go', fillOpacity: 1, labelTone: 'primary' },

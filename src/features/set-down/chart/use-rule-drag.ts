@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -6,8 +6,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clampToRange, type Range } from '@/domain/arithmetic';
 import { HEIGHT_RANGE_M } from '@/domain/measurement-input';
 import { useServices } from '@/lib/services-context';
+import { useAppStore } from '@/state/hooks/use-app-store';
 
-import { useHeightEditor } from '../use-height-editor';
+import { selectRankedHeight, useHeightEditor } from '../use-height-editor';
 import { convertHeightToY, convertYToHeight } from './chart-scale';
 
 const RULE_Y_RANGE: Range = {
@@ -18,19 +19,26 @@ const RULE_Y_RANGE: Range = {
 const ACTIVATION_DISTANCE = 3;
 
 /** Moves `ruleY` on the UI thread, previews each 0.1 m step and commits once, on release. */
-export function useRuleDrag(
-  height_m: number,
-  isEnabled: boolean,
-): { ruleY: SharedValue<number>; panGesture: PanGesture } {
+export function useRuleDrag(isEnabled: boolean): {
+  ruleY: SharedValue<number>;
+  panGesture: PanGesture;
+} {
+  const { state } = useAppStore();
   const { haptics } = useServices();
   const { previewHeight, commitHeight } = useHeightEditor();
-  const ruleY = useSharedValue(convertHeightToY(height_m));
+  const ruleY = useSharedValue(convertHeightToY(selectRankedHeight(state.getState())));
   const touchOffsetY = useSharedValue(0);
   const isDragging = useSharedValue(false);
 
-  useLayoutEffect(() => {
-    if (!isDragging.get()) ruleY.set(convertHeightToY(height_m));
-  }, [height_m, isDragging, ruleY]);
+  useEffect(
+    () =>
+      state.subscribe((current, previous) => {
+        const height_m = selectRankedHeight(current);
+        if (height_m !== selectRankedHeight(previous) && !isDragging.get())
+          ruleY.set(convertHeightToY(height_m));
+      }),
+    [state, isDragging, ruleY],
+  );
 
   const panGesture = useMemo(() => {
     function previewStep(draggedHeight_m: number): void {
