@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './Column';
+import { DockedContext } from './Text';
 
 export type ScreenScrollView = KeyboardAwareScrollViewRef;
 
@@ -43,7 +44,9 @@ export function Screen({
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: bottomPadding }}
     >
-      <Column>{header}</Column>
+      <DockedContext value>
+        <Column>{header}</Column>
+      </DockedContext>
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -63,7 +66,9 @@ export function Screen({
             className="border-t border-divider bg-page"
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            <Column className="gap-2 py-2.5">{footer}</Column>
+            <DockedContext value>
+              <Column className="gap-2 py-2.5">{footer}</Column>
+            </DockedContext>
           </View>
         </KeyboardStickyView>
       )}

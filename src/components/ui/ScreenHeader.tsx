@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { navigateBack } from '@/lib/navigation';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { ChevronLeftIcon, CloseIcon } from './icons';
@@ -33,12 +32,7 @@ export const ScreenHeader = memo(function ScreenHeader({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text
-            variant="small"
-            tone="muted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
+          <Text variant="small" tone="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

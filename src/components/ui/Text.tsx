@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -44,6 +44,9 @@ const LIMITED_SCALE_VARIANTS: Variant[] = ['display', 'title', 'section', 'tag']
 /** NativeWind's `tabular-nums` class has no effect on a phone. */
 export const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 
+/** True in an area that cannot scroll, where every variant's font scale is limited. */
+export const DockedContext = createContext(false);
+
 interface TextProps extends NativeTextProps {
   variant?: Variant;
   tone?: Tone;
@@ -59,12 +62,11 @@ export const Text = memo(function Text({
   className,
   ...textProps
 }: TextProps): ReactNode {
+  const isScaleLimited = use(DockedContext) || LIMITED_SCALE_VARIANTS.includes(variant);
   return (
     <NativeText
       className={clsx(getTextClassName(variant, tone), className)}
-      maxFontSizeMultiplier={
-        LIMITED_SCALE_VARIANTS.includes(variant) ? MAX_CONTROL_FONT_SCALE : undefined
-      }
+      maxFontSizeMultiplier={isScaleLimited ? MAX_CONTROL_FONT_SCALE : undefined}
       {...textProps}
     />
   );

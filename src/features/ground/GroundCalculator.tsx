@@ -6,7 +6,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { getMethod } from '@/domain/catalogue';
 import type { MethodId } from '@/domain/catalogue-types';
-import { formatUtilisation, joinParts } from '@/domain/format';
 import { assessGround, getAllowablePressure } from '@/domain/ground-rules';
 import { parsePadInput } from '@/domain/measurement-input';
 import { findLatestForMethod } from '@/domain/method-records';
@@ -45,22 +44,13 @@ export function GroundCalculator({
   const padText = editedPadText ?? String(savedPad_mm ?? suggestPad(method, allowable_tm2));
   const pad = parsePadInput(padText);
   const ground = assessGround({ method, allowable_tm2, chosenPad_mm: pad.ok ? pad.value : null });
-  const flagStyle = FLAG_STYLES[ground.flag];
 
   return (
     <Screen
       header={
         <ScreenHeader title="Ground">
           {/* The keyboard, or a small screen, hides the full result. */}
-          {pad.ok && (
-            <Pill
-              {...flagStyle}
-              label={joinParts([
-                flagStyle.label,
-                formatUtilisation(ground.bearing.utilisation_pct),
-              ])}
-            />
-          )}
+          {pad.ok && <Pill {...FLAG_STYLES[ground.flag]} />}
         </ScreenHeader>
       }
       footer={

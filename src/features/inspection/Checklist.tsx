@@ -100,10 +100,10 @@ export function Checklist({ inspection, onOutdated }: ChecklistProps): ReactNode
           message={`${OUTDATED_CAUSES[inspection.outdatedReason]}, so go through the list again. Notes and Fails are kept.`}
         />
       )}
-      <Field label="Equipment ID">
+      <Field label="Equipment ID (optional)">
         <Input
           label="Equipment ID"
-          placeholder="Serial or fleet number (optional)"
+          placeholder="Serial or fleet number"
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={MAX_EQUIPMENT_ID_LENGTH}

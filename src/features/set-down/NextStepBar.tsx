@@ -23,7 +23,6 @@ import { getGroundRoute, getInspectionRoute, getTagRoute, getWorkfaceRoute } fro
 import { useCommand } from '@/lib/use-command';
 import { useActions } from '@/state/hooks/use-app-store';
 import { useRuleContext } from '@/state/hooks/use-rule-context';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 
 const STEP_ICONS: Record<JobStep, IconComponent> = {
   Ground: GroundIcon,
@@ -55,13 +54,15 @@ const StepButton = memo(function StepButton({
   };
   const restingVariant = isComplete ? 'completed' : 'secondary';
   return (
-    <TileButton
-      icon={isComplete ? CheckCircleIcon : STEP_ICONS[step]}
-      label={step}
-      accessibilityLabel={`${step} step, ${isComplete ? 'done' : 'to do'}`}
-      variant={isNext ? 'primary' : restingVariant}
-      onPress={() => router.navigate(routes[step])}
-    />
+    <View className="flex-1">
+      <TileButton
+        icon={isComplete ? CheckCircleIcon : STEP_ICONS[step]}
+        label={step}
+        accessibilityLabel={`${step} step, ${isComplete ? 'done' : 'to do'}`}
+        variant={isNext ? 'primary' : restingVariant}
+        onPress={() => router.navigate(routes[step])}
+      />
+    </View>
   );
 });
 
@@ -91,11 +92,7 @@ export function NextStepBar({
 
   return (
     <>
-      <Text
-        variant="small"
-        tone={isUnusable ? 'danger' : 'muted'}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <Text variant="small" tone={isUnusable ? 'danger' : 'muted'}>
         <Text variant="label">{getMethod(rules.methods, methodId).name}. </Text>
         {blocker ? BLOCKER_MESSAGES[blocker] : qualifiedMessage}
       </Text>

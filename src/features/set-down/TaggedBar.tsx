@@ -10,7 +10,6 @@ import { getTagDisplayState } from '@/domain/display-state';
 import type { AccessTag } from '@/domain/record-types';
 import { getTagRoute } from '@/lib/routes';
 import { useCurrentTime } from '@/lib/use-current-time';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 
 /** The tag's state, which can be worse than the flag in the ranking: Expired, or Do not use. */
 export function TaggedBar({ tag }: { tag: AccessTag }): ReactNode {
@@ -18,9 +17,7 @@ export function TaggedBar({ tag }: { tag: AccessTag }): ReactNode {
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 items-start gap-1">
-        <Text variant="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {tag.setDownSnapshot.method.name}
-        </Text>
+        <Text variant="label">{tag.setDownSnapshot.method.name}</Text>
         <Pill {...FLAG_STYLES[getTagDisplayState(tag, now)]} />
       </View>
       <Button

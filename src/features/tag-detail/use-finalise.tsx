@@ -29,7 +29,7 @@ export function useFinalise(
       const isConfirmed = await requestConfirmation({
         title: hasOpenPoints ? 'Finalise with open points?' : 'Finalise this job first?',
         message: hasOpenPoints
-          ? 'Deal with each of these before anyone climbs. The tag prints them, and cannot be changed afterwards.'
+          ? 'Deal with these before anyone climbs. The tag cannot be changed afterwards.'
           : 'Only a finalised tag can go out, and it cannot be changed afterwards.',
         details: <FindingList findings={openFindings} />,
         confirmLabel: followingAction ? `Finalise and ${followingAction}` : 'Confirm and finalise',

@@ -16,7 +16,7 @@ import { useFocusedQuery } from '@/state/hooks/use-query';
 
 const PAGE_SIZE = 10;
 const ROW_CLASS_NAME =
-  'min-h-12 flex-row items-center gap-2 border-t border-divider py-1.5 pl-[58px] pr-3.5';
+  'min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1 border-t border-divider py-1.5 pl-[58px] pr-3.5';
 
 interface SupersededTagsProps {
   successorJobId: string;
@@ -42,7 +42,7 @@ function SupersededRows({ successorJobId }: SupersededTagsProps): ReactNode {
           onPress={() => router.navigate(getTagRoute(record.job.id))}
           className={ROW_CLASS_NAME}
         >
-          <Text variant="small" tone="body" className="flex-1">
+          <Text variant="small" tone="body">
             {formatDateTime(listedAt)}
           </Text>
           <Pill {...FLAG_STYLES[record.tag?.reinspectionOutcome?.result ?? 'Superseded']} />

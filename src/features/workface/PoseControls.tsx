@@ -5,7 +5,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MinusIcon, PlusIcon, UndoIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { formatMetres } from '@/domain/format';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 
 import { NudgeButtons } from './NudgeButtons';
 import {
@@ -33,22 +32,16 @@ export function PoseControls({ scene, pose, onChange, onReset }: PoseControlsPro
     <>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          <Text variant="label">
             {formatMetres(right_m - left_m)} long, {formatMetres(top_m)} high
           </Text>
-          <Text
-            variant="small"
-            tone={isTooLarge ? 'accent' : 'muted'}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
+          <Text variant="small" tone={isTooLarge ? 'accent' : 'muted'}>
             {isTooLarge
               ? 'Larger than the photo. Drag to see the rest, or step back.'
               : 'Drag to place. Pinch up to 10%.'}
           </Text>
         </View>
-        <Text variant="mono" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {formatPoseScale(pose)}
-        </Text>
+        <Text variant="mono">{formatPoseScale(pose)}</Text>
         <IconButton icon={UndoIcon} label="Reset outline" onPress={onReset} />
       </View>
       <View className="flex-row justify-between">
