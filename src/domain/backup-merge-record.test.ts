@@ -10,14 +10,14 @@ import {
   buildTag,
 } from '../../test/support/builders';
 
-function buildTaggedRecord(overrides: Partial<AccessTag> = {}) {
+function buildTaggedCopy(overrides: Partial<AccessTag> = {}) {
   return buildRecord({
     job: buildJob({ status: 'Tagged', updatedAt: 1 }),
     tag: buildTag(overrides),
   });
 }
 
-function buildDoNotUse(recordedAt: number): ReinspectionOutcome {
+function buildDoNotUseOutcome(recordedAt: number): ReinspectionOutcome {
   return { result: 'DoNotUse', recordedAt, failedAnswers: [] };
 }
 
@@ -39,7 +39,7 @@ describe.each([
       inspectionDrafts: [buildInspectionDraft()],
     });
 
-    expect(mergeCopies(buildTaggedRecord(), edited)).toEqual(buildTaggedRecord());
+    expect(mergeCopies(buildTaggedCopy(), edited)).toEqual(buildTaggedCopy());
   });
 
   it('combines the child records oldest first', () => {
@@ -91,28 +91,28 @@ describe.each([
   });
 
   it('marks a photo that the Tagged copy lacks as added after tagging', () => {
-    const merged = mergeCopies(buildTaggedRecord(), buildRecord({ photos: [buildPhoto()] }));
+    const merged = mergeCopies(buildTaggedCopy(), buildRecord({ photos: [buildPhoto()] }));
 
     expect(merged.photos).toEqual([buildPhoto({ isAddedAfterTagging: true })]);
   });
 
   it.each<[string, ReinspectionOutcome, ReinspectionOutcome | null]>([
-    ['an outcome over none', buildDoNotUse(1), null],
-    ['a later DoNotUse', buildDoNotUse(2), { result: 'Superseded', recordedAt: 1 }],
-    ['a later Superseded', { result: 'Superseded', recordedAt: 2 }, buildDoNotUse(1)],
-    ['DoNotUse on a tie', buildDoNotUse(1), { result: 'Superseded', recordedAt: 1 }],
+    ['an outcome over none', buildDoNotUseOutcome(1), null],
+    ['a later DoNotUse', buildDoNotUseOutcome(2), { result: 'Superseded', recordedAt: 1 }],
+    ['a later Superseded', { result: 'Superseded', recordedAt: 2 }, buildDoNotUseOutcome(1)],
+    ['DoNotUse on a tie', buildDoNotUseOutcome(1), { result: 'Superseded', recordedAt: 1 }],
   ])('takes %s', (_title, expected, other) => {
     const merged = mergeCopies(
-      buildTaggedRecord({ reinspectionOutcome: expected }),
-      buildTaggedRecord({ reinspectionOutcome: other }),
+      buildTaggedCopy({ reinspectionOutcome: expected }),
+      buildTaggedCopy({ reinspectionOutcome: other }),
     );
 
     expect(merged.tag?.reinspectionOutcome).toEqual(expected);
   });
 
   it('takes the later export and the known successor of one tag', () => {
-    const first = buildTaggedRecord({ exportedAt: 2, imageFileName: 'new.png' });
-    const second = buildTaggedRecord({
+    const first = buildTaggedCopy({ exportedAt: 2, imageFileName: 'new.png' });
+    const second = buildTaggedCopy({
       exportedAt: 1,
       imageFileName: 'old.png',
       successorJobId: 'job-2',
@@ -124,14 +124,14 @@ describe.each([
 
 it('keeps the local tag when the backup has another tag for the job', () => {
   const verdictSnapshot = { ...buildTag().verdictSnapshot, score: 1 };
-  const backup = buildTaggedRecord({
+  const backup = buildTaggedCopy({
     id: 'tag-2',
     verdictSnapshot,
     exportedAt: 5,
     imageFileName: 'card.png',
   });
 
-  expect(mergeRecordCopies(buildTaggedRecord(), backup).tag).toEqual(buildTag());
+  expect(mergeRecordCopies(buildTaggedCopy(), backup).tag).toEqual(buildTag());
 });
 
 it('keeps the local draft when both copies have one for a method', () => {

@@ -21,10 +21,10 @@ import {
   buildPhoto,
   buildRecord,
   buildTag,
-  TEST_TIME,
 } from '../../test/support/builders';
+import { HOUR_MS, TEST_TIME } from '../../test/support/time-constants';
 
-const NEXT_DAY = TEST_TIME + 24 * 3_600_000;
+const NEXT_DAY = TEST_TIME + 24 * HOUR_MS;
 const readyRecord = buildRecord({
   job: buildJob({ chosenMethodId: 'podium_step', status: 'Ready' }),
   inspections: [buildInspection()],
@@ -45,7 +45,7 @@ const ownPodium: EquipmentRecord = {
   equipment: buildOwnEquipment(),
 };
 
-function buildData(records: JobRecord[], equipmentRecords: EquipmentRecord[] = []): UserData {
+function buildUserData(records: JobRecord[], equipmentRecords: EquipmentRecord[] = []): UserData {
   return { records, equipmentRecords, settings: {} };
 }
 
@@ -65,16 +65,18 @@ function listChangedRecords(local: UserData, backup: UserData, now = TEST_TIME) 
 }
 
 function mergeRecords(local: JobRecord, backup: JobRecord) {
-  return listChangedRecords(buildData([local]), buildData([backup]))[0] ?? local;
+  return listChangedRecords(buildUserData([local]), buildUserData([backup]))[0] ?? local;
 }
 
 describe('job status', () => {
   it('adds a Ready job that still qualifies unchanged', () => {
-    expect(listChangedRecords(buildData([]), buildData([readyRecord]))).toEqual([readyRecord]);
+    expect(listChangedRecords(buildUserData([]), buildUserData([readyRecord]))).toEqual([
+      readyRecord,
+    ]);
   });
 
   it('adds a Ready job as Draft when its inspection has expired', () => {
-    const [record] = listChangedRecords(buildData([]), buildData([readyRecord]), NEXT_DAY);
+    const [record] = listChangedRecords(buildUserData([]), buildUserData([readyRecord]), NEXT_DAY);
 
     expect(record?.job.status).toBe('Draft');
   });
@@ -98,7 +100,10 @@ describe('job status', () => {
   });
 
   it('demotes a local Ready job whose method gains figures', () => {
-    const [record] = listChangedRecords(buildData([readyRecord]), buildData([], [ownPodium]));
+    const [record] = listChangedRecords(
+      buildUserData([readyRecord]),
+      buildUserData([], [ownPodium]),
+    );
 
     expect(record?.job.status).toBe('Draft');
   });
@@ -133,7 +138,7 @@ describe('tag outcome', () => {
     ['the tag', reinspection, taggedRecord],
     ['its failed re-inspection', taggedRecord, reinspection],
   ])('records DoNotUse when the backup has only %s', (_title, local, backup) => {
-    const records = listChangedRecords(buildData([local]), buildData([backup]));
+    const records = listChangedRecords(buildUserData([local]), buildUserData([backup]));
 
     expect(records.find(({ tag }) => tag)?.tag?.reinspectionOutcome?.result).toBe('DoNotUse');
   });
@@ -146,8 +151,8 @@ describe('equipment and settings', () => {
     ['skips', 'its own figures', [{ ...ownPodium, revisionId: 'local' }], []],
   ])('%s figures when the phone has %s', (_verb, _state, localEquipment, expected) => {
     const context = createMergeContext(
-      buildData([], localEquipment),
-      buildData([], [ownPodium]),
+      buildUserData([], localEquipment),
+      buildUserData([], [ownPodium]),
       0,
     );
 
@@ -206,7 +211,9 @@ describe('for any two copies of a job', () => {
 
   it('changes nothing in a second merge, even a day later', () => {
     assertProperty((_local, backup, merged) => {
-      expect(listChangedRecords(buildData([merged]), buildData([backup]), NEXT_DAY)).toEqual([]);
+      expect(
+        listChangedRecords(buildUserData([merged]), buildUserData([backup]), NEXT_DAY),
+      ).toEqual([]);
     });
   });
 

@@ -1,23 +1,17 @@
 import { getDisplayState, getPassState } from './display-state';
-import {
-  buildInspection,
-  buildInspectionDraft,
-  buildRecord,
-  TEST_TIME,
-} from '../../test/support/builders';
+import { buildInspection, buildInspectionDraft, buildRecord } from '../../test/support/builders';
 import {
   buildInspectedRecord,
   buildSelectedRecord,
   buildTaggedRecord,
-  EXPIRED_RULES,
-  EXPIRY_TIME,
+  EXPIRED_RULE_CONTEXT,
   FAILED_OUTCOME,
-  HOUR_MS,
-  RULES,
+  RULE_CONTEXT,
   SUPERSEDED_OUTCOME,
-} from '../../test/support/job-records';
+} from '../../test/support/record-presets';
+import { EXPIRY_TIME, HOUR_MS, TEST_TIME } from '../../test/support/time-constants';
 
-const LAST_VALID_RULES = { ...RULES, now: EXPIRY_TIME - 1 };
+const LAST_VALID_RULES = { ...RULE_CONTEXT, now: EXPIRY_TIME - 1 };
 
 const supersededRecord = buildTaggedRecord({ tag: { reinspectionOutcome: SUPERSEDED_OUTCOME } });
 const failedTagRecord = buildTaggedRecord({ tag: { reinspectionOutcome: FAILED_OUTCOME } });
@@ -57,21 +51,26 @@ describe('getDisplayState', () => {
     ['DoNotUse', 'DoNotUse', 'a tag that failed its re-inspection', failedTagRecord],
   ])('returns %s before 12 hours and %s from then on for %s', (before, after, _, record) => {
     expect(getDisplayState(record, LAST_VALID_RULES)).toBe(before);
-    expect(getDisplayState(record, EXPIRED_RULES)).toBe(after);
+    expect(getDisplayState(record, EXPIRED_RULE_CONTEXT)).toBe(after);
   });
 });
 
 describe('getPassState', () => {
   it.each([
     ['Go', 'a Ready job', buildInspectedRecord(), LAST_VALID_RULES],
-    ['Expired', 'a Ready job after 12 hours', buildInspectedRecord(), EXPIRED_RULES],
-    ['NotSuitable', 'a method that is too low', buildInspectedRecord({ height_m: 9 }), RULES],
-    ['Expired', 'a later unsubmitted Fail', unsubmittedFailRecord, RULES],
+    ['Expired', 'a Ready job after 12 hours', buildInspectedRecord(), EXPIRED_RULE_CONTEXT],
+    [
+      'NotSuitable',
+      'a method that is too low',
+      buildInspectedRecord({ height_m: 9 }),
+      RULE_CONTEXT,
+    ],
+    ['Expired', 'a later unsubmitted Fail', unsubmittedFailRecord, RULE_CONTEXT],
     [
       'Expired',
       'changed figures',
       buildInspectedRecord({ inspection: { figuresRevisionId: 'revision-1' } }),
-      RULES,
+      RULE_CONTEXT,
     ],
     [
       'Expired',
@@ -81,12 +80,12 @@ describe('getPassState', () => {
         height_m: 6,
         inspection: { height_m: 5 },
       }),
-      RULES,
+      RULE_CONTEXT,
     ],
     ['Go', 'a tag in date', buildTaggedRecord(), LAST_VALID_RULES],
-    ['Expired', 'a tag after 12 hours', buildTaggedRecord(), EXPIRED_RULES],
-    ['Expired', 'a superseded tag', supersededRecord, RULES],
-    ['Expired', 'a tag that failed its re-inspection', failedTagRecord, RULES],
+    ['Expired', 'a tag after 12 hours', buildTaggedRecord(), EXPIRED_RULE_CONTEXT],
+    ['Expired', 'a superseded tag', supersededRecord, RULE_CONTEXT],
+    ['Expired', 'a tag that failed its re-inspection', failedTagRecord, RULE_CONTEXT],
   ])('returns %s for %s', (expected, _, record, rules) => {
     expect(getPassState(record, record.inspections[0], rules)).toBe(expected);
   });
@@ -96,7 +95,7 @@ describe('getPassState', () => {
     (record) => {
       const earlierPass = buildInspection({ startedAt: TEST_TIME - HOUR_MS });
       const inspections = [earlierPass, ...record.inspections];
-      expect(getPassState({ ...record, inspections }, earlierPass, RULES)).toBe('Expired');
+      expect(getPassState({ ...record, inspections }, earlierPass, RULE_CONTEXT)).toBe('Expired');
     },
   );
 });

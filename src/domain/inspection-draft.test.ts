@@ -8,7 +8,8 @@ import {
   listUnansweredItems,
   refreshInspectionDraft,
 } from './inspection-draft';
-import { buildInspectionDraft, buildJob, TEST_TIME } from '../../test/support/builders';
+import { buildInspectionDraft, buildJob } from '../../test/support/builders';
+import { TEST_TIME } from '../../test/support/time-constants';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const tower = getMethod(ACCESS_METHODS, 'tower_narrow');

@@ -5,8 +5,8 @@ import {
   buildInspectionDraft,
   buildJob,
   buildRecord,
-  TEST_TIME,
 } from '../../test/support/builders';
+import { HOUR_MS, TEST_TIME } from '../../test/support/time-constants';
 
 const SHIFT_MS = 12 * 60 * 60 * 1000;
 const podium = getMethod(ACCESS_METHODS, 'podium_step');
@@ -47,8 +47,8 @@ describe('getInspectionState', () => {
   it.each([
     ['Passed', 'Pass', SHIFT_MS - 1],
     ['Expired', 'Pass', SHIFT_MS],
-    ['Passed', 'Pass', -3_600_000],
-    ['Expired', 'Pass', -3_600_001],
+    ['Passed', 'Pass', -HOUR_MS],
+    ['Expired', 'Pass', -HOUR_MS - 1],
     ['Failed', 'Fail', SHIFT_MS],
   ])('returns %s for a %s after %p ms', (expected, result, elapsed_ms) => {
     const record = buildRecord({ inspections: [buildInspection({ result })] });

@@ -1,13 +1,8 @@
 import { ACCESS_METHODS, getChecklist, getMethod } from './catalogue';
 import { completeInspection, formatInspectionResult } from './inspection';
-import {
-  buildInspection,
-  buildInspectionDraft,
-  buildJob,
-  TEST_TIME,
-} from '../../test/support/builders';
+import { buildInspection, buildInspectionDraft, buildJob } from '../../test/support/builders';
+import { HOUR_MS, TEST_TIME } from '../../test/support/time-constants';
 
-const HOUR_MS = 60 * 60 * 1000;
 const inspector = { name: 'Sam Reid', position: 'Site supervisor', company: 'Reid & Sons' };
 
 /** Completes a podium draft whose first answer was at TEST_TIME. */

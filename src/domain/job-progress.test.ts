@@ -1,16 +1,16 @@
 import { getJobProgress, JOB_STEPS } from './job-progress';
+import type { JobRecord } from './record-types';
 import {
   buildInspectedRecord,
   buildSelectedRecord,
-  buildTaggedRecord,
-  EXPIRED_RULES,
-  RULES,
-} from '../../test/support/job-records';
+  EXPIRED_RULE_CONTEXT,
+  RULE_CONTEXT,
+} from '../../test/support/record-presets';
 
 const BOOM_JOB = { chosenMethodId: 'boom_lift', height_m: 22 } as const;
 
-function summariseProgress(record, rules = RULES) {
-  const { isComplete, nextStep } = getJobProgress(record, record.job.chosenMethodId, rules);
+function summariseProgress(record: JobRecord, rules = RULE_CONTEXT) {
+  const { isComplete, nextStep } = getJobProgress(record, record.job.chosenMethodId!, rules);
   return { completedSteps: JOB_STEPS.filter((step) => isComplete[step]), nextStep };
 }
 
@@ -39,5 +39,5 @@ it.each([
 });
 
 it('returns to Inspect when the Pass of a Ready job expires', () => {
-  expect(summariseProgress(buildInspectedRecord(), EXPIRED_RULES).nextStep).toBe('Inspect');
+  expect(summariseProgress(buildInspectedRecord(), EXPIRED_RULE_CONTEXT).nextStep).toBe('Inspect');
 });

@@ -6,8 +6,8 @@ import {
   buildInspection,
   buildJob,
   buildRecord,
-  TEST_TIME,
 } from '../../test/support/builders';
+import { TEST_TIME } from '../../test/support/time-constants';
 
 const SHIFT_MS = 12 * 60 * 60 * 1000;
 const context = { methods: ACCESS_METHODS, now: TEST_TIME };

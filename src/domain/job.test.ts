@@ -1,5 +1,6 @@
 import { createDraftJob, editJob, markUpdated } from './job';
-import { buildJob, buildJobInput, TEST_TIME } from '../../test/support/builders';
+import { buildJob, buildJobInput } from '../../test/support/builders';
+import { TEST_TIME } from '../../test/support/time-constants';
 
 const now = TEST_TIME + 60_000;
 

@@ -1,5 +1,6 @@
 import { listReinspectionFailures, recordReinspectionResult, supersedeTag } from './reinspection';
-import { buildInspection, buildTag, TEST_TIME } from '../../test/support/builders';
+import { buildInspection, buildTag } from '../../test/support/builders';
+import { TEST_TIME } from '../../test/support/time-constants';
 
 const failedInspection = buildInspection({ result: 'Fail', startedAt: TEST_TIME + 1000 });
 

@@ -1,12 +1,7 @@
 import { ACCESS_METHODS } from './catalogue';
 import { createTag, formatTagReference, getTagState } from './tag';
-import {
-  buildInspection,
-  buildJob,
-  buildRecord,
-  buildTag,
-  TEST_TIME,
-} from '../../test/support/builders';
+import { buildInspection, buildJob, buildRecord, buildTag } from '../../test/support/builders';
+import { TEST_TIME } from '../../test/support/time-constants';
 
 const SHIFT_MS = 12 * 60 * 60 * 1000;
 

@@ -14,18 +14,18 @@ function renderCommand(execute) {
   const { result } = renderHook(() => useCommand(execute), {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  function runAfter(delay_ms = 0) {
+  function runAfterDelay(delay_ms = 0) {
     act(() => jest.advanceTimersByTime(delay_ms));
     return act(async () => void result.current.run());
   }
-  return { result, toasts, runAfter };
+  return { result, toasts, runAfterDelay };
 }
 
 it('ignores a run while another is pending', async () => {
   const execute = jest.fn(() => new Promise(() => {}));
-  const { result, runAfter } = renderCommand(execute);
-  await runAfter();
-  await runAfter(5000);
+  const { result, runAfterDelay } = renderCommand(execute);
+  await runAfterDelay();
+  await runAfterDelay(5000);
 
   expect(execute).toHaveBeenCalledTimes(1);
   expect(result.current.isPending).toBe(true);
@@ -38,9 +38,9 @@ it.each([
   'has a run count of %p when run again %p ms after a success',
   async (expectedCount, delay_ms) => {
     const execute = jest.fn(async () => {});
-    const { runAfter } = renderCommand(execute);
-    await runAfter();
-    await runAfter(delay_ms);
+    const { runAfterDelay } = renderCommand(execute);
+    await runAfterDelay();
+    await runAfterDelay(delay_ms);
 
     expect(execute).toHaveBeenCalledTimes(expectedCount);
   },
@@ -50,8 +50,8 @@ it.each([
   [SAVE_FAILED_MESSAGE, new Error('SQLITE_FULL')],
   ['This job has been deleted.', new RuleError('JobNotFound', 'no job with id job-1')],
 ])('shows %p as a toast and as errorMessage for %p', async (expected, error) => {
-  const { result, toasts, runAfter } = renderCommand(() => Promise.reject(error));
-  await runAfter();
+  const { result, toasts, runAfterDelay } = renderCommand(() => Promise.reject(error));
+  await runAfterDelay();
 
   expect(toasts).toEqual([expected]);
   expect(result.current).toMatchObject({ isPending: false, errorMessage: expected });
@@ -59,9 +59,9 @@ it.each([
 
 it('accepts an immediate retry after a failure, and clears errorMessage', async () => {
   const execute = jest.fn().mockRejectedValueOnce(new Error('SQLITE_FULL'));
-  const { result, runAfter } = renderCommand(execute);
-  await runAfter();
-  await runAfter();
+  const { result, runAfterDelay } = renderCommand(execute);
+  await runAfterDelay();
+  await runAfterDelay();
 
   expect(execute).toHaveBeenCalledTimes(2);
   expect(result.current.errorMessage).toBeNull();

@@ -1,9 +1,10 @@
 import {
-  answerChecklist,
   CARD_URI,
   createReadyJob,
   createTaggedJob,
+  getStoredRecord,
   listFileNames,
+  openAnsweredDraft,
   startAppStore,
   type TestApp,
 } from '../../test/support/app-store-driver';
@@ -33,13 +34,13 @@ it('keeps both of two concurrent edits', async () => {
     app.actions.updateJob(jobId, { duty: 'Medium' }),
   ]);
 
-  expect((await app.actions.loadRecord(jobId)).job).toMatchObject({ height_m: 3, duty: 'Medium' });
+  expect((await getStoredRecord(app, jobId)).job).toMatchObject({ height_m: 3, duty: 'Medium' });
 });
 
 it('rejects a Finalise that is queued behind a Fail', async () => {
   const jobId = await createReadyJob(app);
 
-  void app.actions.submitInspection(await answerChecklist(app, jobId, { firstValue: 'Fail' }));
+  void app.actions.submitInspection(await openAnsweredDraft(app, jobId, { firstValue: 'Fail' }));
 
   await expect(app.actions.finaliseJob(jobId)).rejects.toMatchObject({ code: 'JobNotReady' });
 });
@@ -91,5 +92,5 @@ it('resolves loadRecord while the queue is blocked', async () => {
   const jobId = await createReadyJob(app);
   await blockQueue();
 
-  expect((await app.actions.loadRecord(jobId)).job.id).toBe(jobId);
+  expect((await getStoredRecord(app, jobId)).job.id).toBe(jobId);
 });

@@ -3,14 +3,15 @@ import type { InspectionDraft, JobRecord } from '@/domain/record-types';
 import { CAMERA_PHOTO_URI } from '../../test/fakes/fake-device';
 import {
   addPhoto,
-  answerChecklist,
-  buildPhotoTarget,
   createReadyJob,
+  getStoredRecord,
   listFileNames,
+  openAnsweredDraft,
   PHOTO_CAPTURE,
   startAppStore,
   type TestApp,
 } from '../../test/support/app-store-driver';
+import { buildPhotoTarget } from '../../test/support/builders';
 
 let app: TestApp;
 let jobId: string;
@@ -20,7 +21,7 @@ let record: JobRecord;
 beforeEach(async () => {
   app = await startAppStore();
   jobId = await createReadyJob(app);
-  draft = await answerChecklist(app, jobId, { firstValue: 'Fail' });
+  draft = await openAnsweredDraft(app, jobId, { firstValue: 'Fail' });
   await addPhoto(app, jobId);
   record = await app.actions.finaliseJob(jobId);
 });
@@ -51,19 +52,19 @@ const EDITING_CALLS = Object.entries({
   finaliseJob: () => app.actions.finaliseJob(jobId),
 });
 
-function dragHeightRule() {
+function previewAndCommitHeight() {
   app.actions.previewHeight(3);
   return app.actions.commitHeight();
 }
 
-it.each([...EDITING_CALLS, ['commitHeight', dragHeightRule] as const])(
+it.each([...EDITING_CALLS, ['commitHeight', previewAndCommitHeight] as const])(
   '%s rejects with JobTagged and changes nothing on a Tagged job',
   async (_name, runAction) => {
     const fileNames = listFileNames(app);
 
     await expect(runAction()).rejects.toMatchObject({ code: 'JobTagged' });
 
-    expect(await app.actions.loadRecord(jobId)).toEqual(record);
+    expect(await getStoredRecord(app, jobId)).toEqual(record);
     expect(app.state.getState()).toMatchObject({ activeRecord: record, previewHeight_m: null });
     expect(listFileNames(app)).toEqual(fileNames);
   },

@@ -1,21 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { FILE_DIRECTORY_URI } from '../fakes/fake-files';
-import { TEST_TIME } from '../support/builders';
-import { LAYOUT, startApp } from '../support/start-app';
-import { getOnlyRecord, listStoredRecords } from '../support/stored-records';
+import { fireGesture, pressButton, typeText } from '../support/input-events';
 import {
   answerChecklist,
   createJob,
-  fireGesture,
-  getButton,
   openMethod,
   openTab,
-  pressButton,
-  queryButton,
   selectAndInspect,
-  typeText,
-} from '../support/user-actions';
+} from '../support/screen-flows';
+import { getButton, queryButton } from '../support/screen-queries';
+import { LAYOUT, startApp } from '../support/start-app';
+import { getOnlyRecord, listStoredRecords } from '../support/stored-records';
+import { TEST_TIME } from '../support/time-constants';
 
 it('check 1, empty start: Tags shows "No access tags yet" and nothing is stored', async () => {
   const device = await startApp();

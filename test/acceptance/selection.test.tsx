@@ -1,18 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { getFigure } from '../support/screen-queries';
+import { pressButton, selectRadio, typeText } from '../support/input-events';
+import { createJob, dragHeightRule, openMethod, openTab } from '../support/screen-flows';
+import { getFigure, getRankedRow, listRankedRows } from '../support/screen-queries';
 import { startApp } from '../support/start-app';
-import {
-  createJob,
-  dragHeightRule,
-  getRankedRow,
-  listRankedRows,
-  openMethod,
-  openTab,
-  pressButton,
-  selectRadio,
-  typeText,
-} from '../support/user-actions';
 
 beforeEach(async () => {
   await startApp();

@@ -12,7 +12,7 @@ import type {
 import { createFakeBackupFiles } from './fake-backup-files';
 import { createFakeFiles } from './fake-files';
 import { createMemoryStores } from './memory-stores';
-import { TEST_TIME } from '../support/builders';
+import { TEST_TIME } from '../support/time-constants';
 
 export const CAMERA_PHOTO_URI = 'file:///cache/camera.jpg';
 

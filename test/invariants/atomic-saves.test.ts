@@ -1,9 +1,8 @@
 import { FILE_FLOWS, READ_ONLY_ACTION_NAMES, SAVING_FLOWS, type SavingFlow } from './saving-flows';
 import { expectStateToMatchStores } from './state-assertions';
 import { startAppStore } from '../support/app-store-driver';
-import { createSampleDevice } from '../support/backup-device';
 import { runWithFault } from '../support/fault-injection';
-import { createSqlDevice, type SqlDevice } from '../support/sql-device';
+import { createSampleDevice, createSqlDevice, type SqlDevice } from '../support/sql-device';
 
 let sampleDevice: SqlDevice;
 let sampleDatabaseBytes: Uint8Array;

@@ -90,11 +90,11 @@ async function runSequence(device: FakeDevice, steps: Step[]) {
 }
 
 it.each([
-  { storeName: 'memory', createDevice: createFakeDevice, faultLevel: 'call', numRuns: 100 },
-  { storeName: 'SQL', createDevice: createSqlDevice, faultLevel: 'statement', numRuns: 15 },
+  { storeName: 'memory', createSqlDevice: createFakeDevice, faultLevel: 'call', numRuns: 100 },
+  { storeName: 'SQL', createSqlDevice: createSqlDevice, faultLevel: 'statement', numRuns: 15 },
 ] as const)(
   'keeps every invariant over $numRuns random sequences on the $storeName stores',
-  async ({ createDevice, faultLevel, numRuns }) => {
+  async ({ createSqlDevice, faultLevel, numRuns }) => {
     const events: string[] = [];
     const stepsArbitrary = fc.array(createStepArbitrary(faultLevel), {
       maxLength: MAX_STEP_COUNT,
@@ -103,7 +103,7 @@ it.each([
 
     await fc.assert(
       fc.asyncProperty(stepsArbitrary, async (steps) => {
-        events.push(...(await runSequence(await createDevice(), steps)));
+        events.push(...(await runSequence(await createSqlDevice(), steps)));
       }),
       { ...PROPERTY_OPTIONS, numRuns, unbiased: true, includeErrorInReport: true },
     );

@@ -2,16 +2,16 @@ import type { AppActions } from '@/state/app-actions';
 
 import { CAMERA_PHOTO_URI } from '../fakes/fake-device';
 import {
-  answerChecklist,
-  buildPhotoTarget,
   CARD_URI,
+  openAnsweredDraft,
   OWN_PODIUM,
   PHOTO_CAPTURE,
   submitChecklist,
   type TestApp,
 } from '../support/app-store-driver';
-import { createBackupBytes, createSampleDevice, TASK_OPTIONS } from '../support/backup-device';
-import { buildJobInput } from '../support/builders';
+import { createBackupBytes, TASK_OPTIONS } from '../support/backup-driver';
+import { buildJobInput, buildPhotoTarget } from '../support/builders';
+import { createSampleDevice } from '../support/sql-device';
 
 export interface SavingFlow {
   actionName: keyof AppActions;
@@ -97,13 +97,13 @@ export const SAVING_FLOWS = [
     { methodId: 'podium_step', surfaceId: 'turf', pad_mm: 200 },
   ]),
   defineFlow('saveInspectionDraft', 'over an earlier draft', async (app) => [
-    await answerChecklist(app, 'draft'),
+    await openAnsweredDraft(app, 'draft'),
   ]),
   defineFlow('submitInspection', 'with a Pass', async (app) => [
-    await answerChecklist(app, 'draft'),
+    await openAnsweredDraft(app, 'draft'),
   ]),
   defineFlow('submitInspection', 'with a Fail that marks the previous tag', async (app) => [
-    await answerChecklist(app, 'draft', { otherValue: 'Fail' }),
+    await openAnsweredDraft(app, 'draft', { otherValue: 'Fail' }),
   ]),
   defineFlow('saveCorrectiveActions', 'after a Fail', async () => [
     { id: 'draft-inspection', jobId: 'draft' },

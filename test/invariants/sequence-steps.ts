@@ -7,16 +7,15 @@ import type { JobRecord, OwnEquipment } from '@/domain/record-types';
 import { mixArbitraries, parametersArbitrary, type ArbitraryValue } from './step-parameters';
 import { CAMERA_PHOTO_URI } from '../fakes/fake-device';
 import {
-  answerChecklist,
-  buildPhotoTarget,
   CARD_URI,
-  HOUR_MS,
+  openAnsweredDraft,
   PHOTO_CAPTURE,
   submitChecklist,
   type TestApp,
 } from '../support/app-store-driver';
-import { buildJobInput } from '../support/builders';
+import { buildJobInput, buildPhotoTarget } from '../support/builders';
 import type { Fault } from '../support/fault-injection';
+import { HOUR_MS } from '../support/time-constants';
 
 interface StepContext extends ArbitraryValue<typeof parametersArbitrary>, TestApp {
   record: JobRecord;
@@ -109,7 +108,7 @@ const STEPS: Record<string, StepDefinition> = {
   answer: {
     weight: 3,
     async run({ jobId, otherMethodId: methodId, ...app }) {
-      const draft = await answerChecklist(app, jobId, { methodId, otherValue: null });
+      const draft = await openAnsweredDraft(app, jobId, { methodId, otherValue: null });
       await app.actions.saveInspectionDraft(draft);
     },
   },

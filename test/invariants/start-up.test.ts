@@ -1,6 +1,6 @@
 import { expectStateToMatchStores } from './state-assertions';
 import { startAppStore } from '../support/app-store-driver';
-import { createSampleDevice, readDevice } from '../support/backup-device';
+import { readDevice } from '../support/backup-driver';
 import {
   buildGroundCheck,
   buildInspection,
@@ -10,9 +10,9 @@ import {
   buildTag,
 } from '../support/builders';
 import { runWithFault } from '../support/fault-injection';
-import { createSqlDevice } from '../support/sql-device';
+import { createSampleDevice, createSqlDevice } from '../support/sql-device';
 
-function buildTaggedRecord(jobId: string) {
+function buildPopulatedRecord(jobId: string) {
   return buildRecord({
     job: buildJob({ id: jobId, chosenMethodId: 'podium_step', status: 'Tagged' }),
     groundChecks: [buildGroundCheck({ id: `${jobId}-ground-check`, jobId })],
@@ -25,7 +25,9 @@ function buildTaggedRecord(jobId: string) {
 async function traceStartUp(jobCount: number) {
   const device = await createSqlDevice();
   const { sqlite, stores } = device;
-  const records = Array.from({ length: jobCount }, (_, index) => buildTaggedRecord(`job-${index}`));
+  const records = Array.from({ length: jobCount }, (_, index) =>
+    buildPopulatedRecord(`job-${index}`),
+  );
   await stores.bulkStore.saveRecords({
     records,
     equipmentRecords: [],

@@ -4,10 +4,8 @@ import { answerItem } from '@/domain/inspection-draft';
 import type { AnswerValue, JobInput, OwnEquipment, PhotoTarget } from '@/domain/record-types';
 import { createAppStore } from '@/state/app-store';
 
-import { buildJobInput } from './builders';
+import { buildJobInput, buildPhotoTarget } from './builders';
 import { createFakeDevice } from '../fakes/fake-device';
-
-export const HOUR_MS = 3_600_000;
 
 export const CARD_URI = 'file:///cache/card.png';
 
@@ -44,18 +42,29 @@ export async function startAppStore(device = createFakeDevice()) {
   return { device, ...(await createAppStore(device.services)) };
 }
 
-export async function getStoredStatus({ actions }: TestApp, jobId: string) {
-  return (await actions.loadRecord(jobId)).job.status;
+/** Reads the store directly, since `actions.loadRecord` returns the active job from memory. */
+export async function getStoredRecord({ device }: TestApp, jobId: string) {
+  const record = await device.stores.jobStore.getJob(jobId);
+  if (record === null) throw new Error(`no stored job with id ${jobId}`);
+  return record;
 }
 
-export async function getStoredTag({ actions }: TestApp, jobId: string) {
-  const { tag } = await actions.loadRecord(jobId);
+export async function getStoredStatus(app: TestApp, jobId: string) {
+  return (await getStoredRecord(app, jobId)).job.status;
+}
+
+export async function getStoredTag(app: TestApp, jobId: string) {
+  const { tag } = await getStoredRecord(app, jobId);
   if (tag === null) throw new Error(`job ${jobId} has no tag`);
   return tag;
 }
 
 /** Opens the checklist and answers it at the device's time. Saves nothing. */
-export async function answerChecklist(app: TestApp, jobId: string, options: ChecklistOptions = {}) {
+export async function openAnsweredDraft(
+  app: TestApp,
+  jobId: string,
+  options: ChecklistOptions = {},
+) {
   const { methodId = 'podium_step', firstValue = 'Pass', otherValue = 'Pass' } = options;
   let { draft } = await app.actions.openInspection(jobId, methodId);
   getChecklist(getMethod(ACCESS_METHODS, methodId).class).forEach(({ id: itemId }, index) => {
@@ -66,7 +75,7 @@ export async function answerChecklist(app: TestApp, jobId: string, options: Chec
 }
 
 export async function submitChecklist(app: TestApp, jobId: string, options?: ChecklistOptions) {
-  return app.actions.submitInspection(await answerChecklist(app, jobId, options));
+  return app.actions.submitInspection(await openAnsweredDraft(app, jobId, options));
 }
 
 type JobOptions = Partial<JobInput> & {
@@ -101,14 +110,10 @@ export async function createTaggedJob(app: TestApp, options?: JobOptions) {
   return jobId;
 }
 
-export function buildPhotoTarget(jobId: string, overrides: Partial<PhotoTarget> = {}): PhotoTarget {
-  return { jobId, methodId: 'podium_step', replacedPhotoId: null, ...overrides };
-}
-
 /** Resolves with the job's last stored photo. */
 export async function addPhoto(app: TestApp, jobId: string, overrides?: Partial<PhotoTarget>) {
   await app.actions.savePhoto(buildPhotoTarget(jobId, overrides), PHOTO_CAPTURE);
-  return (await app.actions.loadRecord(jobId)).photos.at(-1)!;
+  return (await getStoredRecord(app, jobId)).photos.at(-1)!;
 }
 
 export function listFileNames({ device }: TestApp) {

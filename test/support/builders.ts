@@ -10,12 +10,12 @@ import type {
   JobInput,
   JobRecord,
   OwnEquipment,
+  PhotoTarget,
   WorkfacePhoto,
 } from '@/domain/record-types';
 import { createTag } from '@/domain/tag';
 
-/** Sat 9 Jan 2027, 09:42 in London. */
-export const TEST_TIME = Date.parse('2027-01-09T09:42:00Z');
+import { TEST_TIME } from './time-constants';
 
 export function buildJobInput(overrides: Partial<JobInput> = {}): JobInput {
   return {
@@ -120,6 +120,10 @@ export function buildPhoto(overrides: Partial<WorkfacePhoto> = {}): WorkfacePhot
     createdAt: TEST_TIME,
     ...overrides,
   };
+}
+
+export function buildPhotoTarget(jobId: string, overrides: Partial<PhotoTarget> = {}): PhotoTarget {
+  return { jobId, methodId: 'podium_step', replacedPhotoId: null, ...overrides };
 }
 
 export function buildRecord(overrides: Partial<JobRecord> = {}): JobRecord {

@@ -4,15 +4,15 @@ import type { ReactTestInstance } from 'react-test-renderer';
 
 import type { FakeDevice } from '../fakes/fake-device';
 
-const HIDDEN = { includeHiddenElements: true };
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 function listHostElements(root: ReactTestInstance, hostType: string) {
   return root.findAll(({ type }) => String(type) === hostType);
 }
 
 function describeCaptureTarget() {
-  const target = screen.getByTestId('capture-target', HIDDEN);
-  const banner = within(target).queryByTestId('card-banner', HIDDEN);
+  const target = screen.getByTestId('capture-target', INCLUDE_HIDDEN);
+  const banner = within(target).queryByTestId('card-banner', INCLUDE_HIDDEN);
   return {
     texts: listHostElements(target, 'Text').map(({ children }) => children.join('')),
     imageUris: listHostElements(target, 'Image').map(({ props }) => props.source.uri as string),

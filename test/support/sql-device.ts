@@ -3,6 +3,7 @@ import { openSqlStores } from '@/db/open-sql-stores';
 
 import { createSqlJsDatabase } from './sql-js';
 import { createFakeDevice } from '../fakes/fake-device';
+import { saveSampleData } from '../fixtures/sample-data';
 
 export type SqlDevice = Awaited<ReturnType<typeof createSqlDevice>>;
 
@@ -18,4 +19,10 @@ export async function createSqlDevice(databaseBytes?: Uint8Array) {
     return device.stores;
   };
   return Object.assign(device, { sqlite });
+}
+
+export async function createSampleDevice() {
+  const device = await createSqlDevice();
+  await saveSampleData(device);
+  return device;
 }

@@ -7,12 +7,12 @@ import { createFakeDevice, type FakeDevice } from '../fakes/fake-device';
 // `renderRouter` mocks Reanimated with shared values that do not survive a render.
 jest.dontMock('react-native-reanimated');
 
-/** What every view measures: the test renderer computes no layout. */
+/** The layout reported for every view: the test renderer computes no layout. */
 export const LAYOUT = { x: 0, y: 0, width: 360, height: 480 };
 
 /** Together, longer than every animation and the double-tap lock. */
-const SETTLE_ROUND_COUNT = 6;
-const SETTLE_ROUND_MS = 100;
+const IDLE_STEP_COUNT = 6;
+const IDLE_STEP_MS = 100;
 
 const notifiedElements = new WeakSet();
 
@@ -28,19 +28,19 @@ function sendNativeEvents() {
   }
 }
 
-/** Advances the timers by `round_ms` and renders, `roundCount` times. */
-export async function advanceApp(roundCount: number, round_ms: number) {
-  for (let round = 0; round < roundCount; round += 1) {
+/** Advances the timers by `step_ms` and renders, `stepCount` times. */
+export async function advanceTimersInSteps(stepCount: number, step_ms: number) {
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
     await act(async () => {
       sendNativeEvents();
-      await jest.advanceTimersByTimeAsync(round_ms);
+      await jest.advanceTimersByTimeAsync(step_ms);
     });
   }
 }
 
 /** Runs the app until its pending promises, timers and layout passes have finished. */
 export function waitUntilIdle() {
-  return advanceApp(SETTLE_ROUND_COUNT, SETTLE_ROUND_MS);
+  return advanceTimersInSteps(IDLE_STEP_COUNT, IDLE_STEP_MS);
 }
 
 /** Renders the real routes, screens and state on a fake device. */

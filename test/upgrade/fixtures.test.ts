@@ -5,7 +5,8 @@ import { listRecordFileNames } from '@/db/file-references';
 import { getFixturePaths, MIGRATION_NAMES } from '../fixtures/fixture-paths';
 import { createSampleFile } from '../fixtures/sample-data';
 import { findJobIds } from '../store-contract/list-helpers';
-import { createDevice, readStores, restoreBytes } from '../support/backup-device';
+import { readStores, restoreFromBytes } from '../support/backup-driver';
+import { createSqlDevice } from '../support/sql-device';
 
 describe.each(MIGRATION_NAMES)('the fixtures of %s', (migrationName) => {
   const paths = getFixturePaths(migrationName);
@@ -14,27 +15,27 @@ describe.each(MIGRATION_NAMES)('the fixtures of %s', (migrationName) => {
   );
 
   it('opens the database with all of its contents', async () => {
-    const { stores } = await createDevice(readFileSync(paths.database));
+    const { stores } = await createSqlDevice(readFileSync(paths.database));
 
     expect(await readStores(stores)).toEqual(expected);
   });
 
   it('keeps the database searchable', async () => {
-    const { stores } = await createDevice(readFileSync(paths.database));
+    const { stores } = await createSqlDevice(readFileSync(paths.database));
 
     expect(await findJobIds(stores.jobStore, { searchText: 'cafe bl-204' })).toEqual(['boom']);
   });
 
   it('restores every record of the backup', async () => {
-    const device = await createDevice();
-    await restoreBytes(device, readFileSync(paths.backup));
+    const device = await createSqlDevice();
+    await restoreFromBytes(device, readFileSync(paths.backup));
 
     expect((await readStores(device.stores)).userData).toEqual(expected.userData);
   });
 
   it('restores every file of the backup', async () => {
-    const device = await createDevice();
-    await restoreBytes(device, readFileSync(paths.backup));
+    const device = await createSqlDevice();
+    await restoreFromBytes(device, readFileSync(paths.backup));
 
     const fileNames = expected.userData.records.flatMap(listRecordFileNames);
     const contents = await Promise.all(

@@ -9,7 +9,7 @@ import { createFakeDevice } from '../../../test/fakes/fake-device';
 
 jest.useFakeTimers();
 
-function getTarget() {
+function getCaptureTarget() {
   return screen.getByTestId('capture-target', { includeHiddenElements: true });
 }
 
@@ -30,7 +30,9 @@ function renderStage() {
       <CaptureStage capture={capture} />
     </ServicesContext>,
   );
-  act(() => getTarget().props.onLayout({ nativeEvent: { layout: { width: 540, height: 500 } } }));
+  act(() =>
+    getCaptureTarget().props.onLayout({ nativeEvent: { layout: { width: 540, height: 500 } } }),
+  );
   return capture;
 }
 
@@ -41,7 +43,7 @@ async function sendImageEvent(index: number, handlerName: 'onLoad' | 'onError') 
 
 it('lays the content out at one screen pixel per output pixel', () => {
   renderStage();
-  expect(getTarget()).toHaveStyle({ width: 1080 / PixelRatio.get() });
+  expect(getCaptureTarget()).toHaveStyle({ width: 1080 / PixelRatio.get() });
 });
 
 it('captures only once every image has loaded', async () => {

@@ -3,11 +3,11 @@ import { summariseSetDown } from '@/domain/set-down-summary';
 
 import { listGroundWorking } from './ground-working';
 import { buildOwnEquipment } from '../../../test/support/builders';
-import { buildSelectedRecord, RULES } from '../../../test/support/job-records';
+import { buildSelectedRecord, RULE_CONTEXT } from '../../../test/support/record-presets';
 
 const SCISSOR_JOB = { chosenMethodId: 'scissor_rough_terrain', surfaceId: 'trench_edge' };
 
-function getSteps(options, methods = RULES.methods) {
+function getSteps(options, methods = RULE_CONTEXT.methods) {
   const record = buildSelectedRecord(options);
   const rows = listGroundWorking(summariseSetDown(record, record.job.chosenMethodId, methods));
   return Object.fromEntries(

@@ -1,14 +1,15 @@
 import { renderReport } from './render-report';
 import { getFailureSubject, getTagSubject } from './report-subject';
-import { buildInspection, TEST_TIME } from '../../../test/support/builders';
+import { buildInspection } from '../../../test/support/builders';
 import {
   buildInspectedRecord,
   buildTaggedRecord,
-  EXPIRED_RULES,
+  EXPIRED_RULE_CONTEXT,
   FAILED_OUTCOME,
-  RULES,
+  RULE_CONTEXT,
   SUPERSEDED_OUTCOME,
-} from '../../../test/support/job-records';
+} from '../../../test/support/record-presets';
+import { TEST_TIME } from '../../../test/support/time-constants';
 
 const PHOTO = { dataUri: 'data:image/jpeg;base64,AAAA', caption: 'Added after tagging' };
 
@@ -18,7 +19,7 @@ function renderSubject(subject, photos = []) {
 }
 
 function renderTag(options = {}, photos = []) {
-  return renderSubject(getTagSubject(buildTaggedRecord(options), RULES), photos);
+  return renderSubject(getTagSubject(buildTaggedRecord(options), RULE_CONTEXT), photos);
 }
 
 function renderFailure(inspection, jobFields = {}) {
@@ -26,7 +27,7 @@ function renderFailure(inspection, jobFields = {}) {
     ...jobFields,
     inspection: { result: 'Fail', ...inspection },
   });
-  return renderSubject(getFailureSubject(record, record.inspections[0], RULES));
+  return renderSubject(getFailureSubject(record, record.inspections[0], RULE_CONTEXT));
 }
 
 /** The body as a reader sees it, on one line. */
@@ -94,7 +95,7 @@ describe('the report of a tag', () => {
   });
 
   it('turns off the green of Go and Pass once the tag has expired', () => {
-    const markup = renderSubject(getTagSubject(buildTaggedRecord(), EXPIRED_RULES));
+    const markup = renderSubject(getTagSubject(buildTaggedRecord(), EXPIRED_RULE_CONTEXT));
     expect(markup).toContain('<body class="void">');
   });
 

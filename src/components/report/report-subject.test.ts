@@ -1,30 +1,36 @@
 import { getFailureSubject, getTagSubject } from './report-subject';
-import { buildInspection, TEST_TIME } from '../../../test/support/builders';
+import { buildInspection } from '../../../test/support/builders';
 import {
   buildInspectedRecord,
   buildSelectedRecord,
   buildTaggedRecord,
   FAILED_OUTCOME,
-  HOUR_MS,
-  RULES,
-} from '../../../test/support/job-records';
+  RULE_CONTEXT,
+} from '../../../test/support/record-presets';
+import { HOUR_MS, TEST_TIME } from '../../../test/support/time-constants';
 
 describe('getTagSubject', () => {
   it('throws JobNotTagged for a Ready job', () => {
-    expect(() => getTagSubject(buildInspectedRecord(), RULES)).toThrow(
+    expect(() => getTagSubject(buildInspectedRecord(), RULE_CONTEXT)).toThrow(
       expect.objectContaining({ code: 'JobNotTagged' }),
     );
   });
 
   it('reads the snapshot and not the current figures', () => {
     const record = buildTaggedRecord();
-    const methods = RULES.methods.map((method) => ({ ...method, name: 'Renamed', maxHeight_m: 1 }));
-    expect(getTagSubject(record, { ...RULES, methods })).toEqual(getTagSubject(record, RULES));
+    const methods = RULE_CONTEXT.methods.map((method) => ({
+      ...method,
+      name: 'Renamed',
+      maxHeight_m: 1,
+    }));
+    expect(getTagSubject(record, { ...RULE_CONTEXT, methods })).toEqual(
+      getTagSubject(record, RULE_CONTEXT),
+    );
   });
 
   it('carries the answers that failed a re-inspection', () => {
     const record = buildTaggedRecord({ tag: { reinspectionOutcome: FAILED_OUTCOME } });
-    expect(getTagSubject(record, RULES)).toMatchObject({
+    expect(getTagSubject(record, RULE_CONTEXT)).toMatchObject({
       state: 'DoNotUse',
       laterFailures: [{ note: 'Latch sheared' }],
     });
@@ -36,7 +42,7 @@ describe('getFailureSubject', () => {
 
   it('describes the inspected method and height, and not the job’s current ones', () => {
     const record = { ...buildSelectedRecord({ height_m: 2.8 }), inspections: [failure] };
-    expect(getFailureSubject(record, failure, RULES)).toMatchObject({
+    expect(getFailureSubject(record, failure, RULE_CONTEXT)).toMatchObject({
       job: { height_m: 3.1 },
       summary: { method: { id: 'step_ladder' } },
     });
@@ -49,7 +55,7 @@ describe('getFailureSubject', () => {
       startedAt: TEST_TIME + HOUR_MS,
     });
     const record = { ...buildSelectedRecord(), inspections: [failure, laterPass] };
-    expect(getFailureSubject(record, failure, RULES)).toMatchObject({
+    expect(getFailureSubject(record, failure, RULE_CONTEXT)).toMatchObject({
       state: 'DoNotUse',
       summary: { verdict: { flag: 'NotSuitable' }, inspection: failure },
     });

@@ -1,12 +1,12 @@
 import { getTagSubject } from './report-subject';
 import { shareReport } from './share-report';
 import { createFakeDevice } from '../../../test/fakes/fake-device';
-import { buildTaggedRecord, RULES } from '../../../test/support/job-records';
+import { buildTaggedRecord, RULE_CONTEXT } from '../../../test/support/record-presets';
 
 async function shareTagReport(record, storedFileNames: string[] = []) {
   const device = createFakeDevice();
   for (const fileName of storedFileNames) device.fileContents.set(fileName, Uint8Array.of(1));
-  await shareReport(device.services, record, getTagSubject(record, RULES));
+  await shareReport(device.services, record, getTagSubject(record, RULE_CONTEXT));
   return device;
 }
 

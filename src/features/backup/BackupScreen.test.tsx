@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressRepeatedly } from '../../../test/support/input-sequences';
-import { getFigure } from '../../../test/support/screen-queries';
+import { doubleTapButton, pressButton } from '../../../test/support/input-events';
+import { openTab } from '../../../test/support/screen-flows';
+import { getButton, getFigure } from '../../../test/support/screen-queries';
 import { createSqlJsDatabase } from '../../../test/support/sql-js';
 import { restartApp, startApp } from '../../../test/support/start-app';
-import { startWithJob, TAGGED_JOB } from '../../../test/support/start-with-job';
+import { startAppWithJob, TAGGED_JOB } from '../../../test/support/start-seeded-app';
 import { listStoredRecords } from '../../../test/support/stored-records';
-import { getButton, openTab, pressButton } from '../../../test/support/user-actions';
 
 const url = '/backup';
 
@@ -14,11 +14,17 @@ const url = '/backup';
 beforeAll(async () => (await createSqlJsDatabase()).sqlite.close());
 
 describe('Back up now', () => {
-  it('shares one file on a double tap, and says what it holds', async () => {
-    const device = await startWithJob({ url });
-    await pressRepeatedly('Back up now');
+  it('shares one file on a double tap', async () => {
+    const device = await startAppWithJob({ url });
+    await doubleTapButton('Back up now');
 
     expect(device.sharedFiles).toHaveLength(1);
+  });
+
+  it('shows the job and photo counts of the backup', async () => {
+    await startAppWithJob({ url });
+    await pressButton('Back up now');
+
     expect(screen.getByText(/^It holds 1 job and 0 photos/)).toBeVisible();
   });
 
@@ -32,7 +38,7 @@ describe('Back up now', () => {
   });
 
   it('shows progress, and shares nothing after Cancel', async () => {
-    const device = await startWithJob({ url });
+    const device = await startAppWithJob({ url });
     await act(async () => void fireEvent.press(getButton('Back up now')));
     expect(screen.getByRole('progressbar')).toBeVisible();
     await pressButton('Cancel');
@@ -56,7 +62,7 @@ describe('Restore from a file', () => {
   let backedUpRecords;
 
   beforeAll(async () => {
-    const device = await startWithJob({ ...TAGGED_JOB, url });
+    const device = await startAppWithJob({ ...TAGGED_JOB, url });
     await pressButton('Back up now');
     backupBytes = device.backupFiles.readFile(device.sharedFiles[0].uri);
     backedUpRecords = await listStoredRecords(device);

@@ -3,18 +3,22 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 
 import { buildOwnEquipment } from '../../../test/support/builders';
-import { pressRepeatedly, retypeKeys } from '../../../test/support/input-sequences';
-import { getFigure, listErrorMessages } from '../../../test/support/screen-queries';
-import { startApp, waitUntilIdle } from '../../../test/support/start-app';
-import { READY_JOB, startWithJob, TAGGED_JOB } from '../../../test/support/start-with-job';
-import { getOnlyRecord } from '../../../test/support/stored-records';
+import {
+  doubleTapButton,
+  pressButton,
+  retypeKeys,
+  typeText,
+} from '../../../test/support/input-events';
+import { openMethod } from '../../../test/support/screen-flows';
 import {
   getButton,
+  getFigure,
   getRankedRow,
-  openMethod,
-  pressButton,
-  typeText,
-} from '../../../test/support/user-actions';
+  listErrorMessages,
+} from '../../../test/support/screen-queries';
+import { startApp, waitUntilIdle } from '../../../test/support/start-app';
+import { READY_JOB, startAppWithJob, TAGGED_JOB } from '../../../test/support/start-seeded-app';
+import { getOnlyRecord } from '../../../test/support/stored-records';
 
 const PODIUM_URL = '/equipment/podium_step';
 const SCISSOR_URL = '/equipment/scissor_electric';
@@ -77,7 +81,7 @@ describe('form', () => {
     await pressButton(/^My equipment/);
     await pressButton(/^Podium step/);
     await fillFields({ ...PODIUM_FIELDS, Name: 'Van podium', 'Equipment ID': 'P-7' });
-    await pressRepeatedly('Save');
+    await doubleTapButton('Save');
 
     expect(saveEquipment).toHaveBeenCalledTimes(1);
     expect(getButton(/^Podium step/)).toHaveTextContent(/Your equipment · Van podium · P-7/);
@@ -96,7 +100,7 @@ describe('form', () => {
 
 describe('own figures', () => {
   it('replace the typical ones on Set-Down and Method Detail', async () => {
-    await startWithJob({ job: { height_m: 27 }, equipmentRecord: OWN_BOOM });
+    await startAppWithJob({ job: { height_m: 27 }, equipmentRecord: OWN_BOOM });
     expect(getRankedRow('Boom lift')).toMatchObject({
       flag: 'Not Suitable',
       details: 'Only reaches 26.0 m, Your equipment',
@@ -108,7 +112,7 @@ describe('own figures', () => {
   });
 
   it('make a 7,500 kg wheel load on 10 t/m² NotSuitable on 850 mm, and recommend 900 mm', async () => {
-    await startWithJob({
+    await startAppWithJob({
       job: { surfaceId: 'paving' },
       equipmentRecord: OWN_BOOM,
       url: '/ground?methodId=boom_lift',
@@ -121,7 +125,7 @@ describe('own figures', () => {
   });
 
   it('make an "Indoors only" lift NotSuitable outdoors', async () => {
-    await startWithJob({ job: { height_m: 6 }, url: '/method/scissor_electric' });
+    await startAppWithJob({ job: { height_m: 6 }, url: '/method/scissor_electric' });
     await pressButton('Enter your own figures');
     fireEvent.press(screen.getByRole('checkbox', { name: 'Indoors only' }));
     await fillFields(SCISSOR_FIELDS);
@@ -134,7 +138,7 @@ describe('own figures', () => {
   });
 
   it('return a Ready job on that method to Draft, for a new inspection', async () => {
-    const device = await startWithJob({ ...READY_JOB, url: PODIUM_URL });
+    const device = await startAppWithJob({ ...READY_JOB, url: PODIUM_URL });
     await fillFields(PODIUM_FIELDS);
     await pressButton('Save');
 
@@ -144,7 +148,7 @@ describe('own figures', () => {
   });
 
   it('alter no tag', async () => {
-    const device = await startWithJob({ ...TAGGED_JOB, url: PODIUM_URL });
+    const device = await startAppWithJob({ ...TAGGED_JOB, url: PODIUM_URL });
     const record = await getOnlyRecord(device);
     await fillFields(PODIUM_FIELDS);
     await pressButton('Save');
@@ -154,7 +158,7 @@ describe('own figures', () => {
   });
 
   it('stay until a reset is confirmed', async () => {
-    await startWithJob({
+    await startAppWithJob({
       job: { height_m: 27 },
       equipmentRecord: OWN_BOOM,
       url: '/equipment/boom_lift',

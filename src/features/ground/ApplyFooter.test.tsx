@@ -3,17 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 
 import { buildInspection } from '../../../test/support/builders';
-import { pressRepeatedly } from '../../../test/support/input-sequences';
-import { READY_JOB, startWithJob, TAGGED_JOB } from '../../../test/support/start-with-job';
-import { getOnlyRecord } from '../../../test/support/stored-records';
 import {
-  getButton,
-  getRankedRow,
+  doubleTapButton,
   pressButton,
-  queryButton,
   selectRadio,
   typeText,
-} from '../../../test/support/user-actions';
+} from '../../../test/support/input-events';
+import { getButton, getRankedRow, queryButton } from '../../../test/support/screen-queries';
+import { READY_JOB, startAppWithJob, TAGGED_JOB } from '../../../test/support/start-seeded-app';
+import { getOnlyRecord } from '../../../test/support/stored-records';
 
 const PAD_LABEL = 'Pad size in millimetres';
 const BOOM_URL = '/ground?methodId=boom_lift';
@@ -25,7 +23,7 @@ async function applyOnSurface(surfaceName) {
 }
 
 it('saves the pad of the focused field and re-ranks, without choosing the method', async () => {
-  const device = await startWithJob({ url: BOOM_URL });
+  const device = await startAppWithJob({ url: BOOM_URL });
   await typeText(PAD_LABEL, '750');
   await pressButton('Apply');
 
@@ -37,7 +35,7 @@ it('saves the pad of the focused field and re-ranks, without choosing the method
 });
 
 it('makes an inspected job Ready when it was waiting for pads', async () => {
-  const device = await startWithJob({
+  const device = await startAppWithJob({
     job: { chosenMethodId: 'boom_lift' },
     inspections: [buildInspection({ methodId: 'boom_lift' })],
     url: '/ground',
@@ -48,14 +46,14 @@ it('makes an inspected job Ready when it was waiting for pads', async () => {
 });
 
 it('saves one GroundCheck on a double tap', async () => {
-  const device = await startWithJob({ url: BOOM_URL });
-  await pressRepeatedly('Apply');
+  const device = await startAppWithJob({ url: BOOM_URL });
+  await doubleTapButton('Apply');
 
   expect((await getOnlyRecord(device)).groundChecks).toHaveLength(1);
 });
 
 it('shows the toast and keeps the pad when the write fails', async () => {
-  const device = await startWithJob({ url: BOOM_URL });
+  const device = await startAppWithJob({ url: BOOM_URL });
   await typeText(PAD_LABEL, '750');
   device.stores.failNextWrite();
   await pressButton('Apply');
@@ -65,7 +63,7 @@ it('shows the toast and keeps the pad when the write fails', async () => {
 });
 
 it('offers no Apply when the job is Tagged', async () => {
-  await startWithJob({ ...TAGGED_JOB, url: '/ground' });
+  await startAppWithJob({ ...TAGGED_JOB, url: '/ground' });
 
   expect(screen.getByText(/tagged and read-only/)).toBeVisible();
   expect(queryButton('Apply')).not.toBeOnTheScreen();
@@ -73,7 +71,7 @@ it('offers no Apply when the job is Tagged', async () => {
 
 describe('on a surface other than that of the job', () => {
   it('changes nothing when the question is cancelled', async () => {
-    const device = await startWithJob({ url: '/ground' });
+    const device = await startAppWithJob({ url: '/ground' });
     const record = await getOnlyRecord(device);
     await applyOnSurface('Tarmac');
     expect(screen.getByText(/on concrete slab. Applying changes it to tarmac/)).toBeOnTheScreen();
@@ -82,8 +80,8 @@ describe('on a surface other than that of the job', () => {
     expect(await getOnlyRecord(device)).toEqual(record);
   });
 
-  it('changes the ground, and says that a Ready job is back to Draft', async () => {
-    const device = await startWithJob({ ...READY_JOB, url: '/ground' });
+  it('returns a Ready job to Draft with a toast when surfaceId changes', async () => {
+    const device = await startAppWithJob({ ...READY_JOB, url: '/ground' });
     await applyOnSurface('Tarmac');
     await pressButton('Change and apply');
 
@@ -95,7 +93,7 @@ describe('on a surface other than that of the job', () => {
   });
 
   it('keeps a NotSuitable result on screen after it is saved', async () => {
-    await startWithJob({ url: '/ground' });
+    await startAppWithJob({ url: '/ground' });
     await pressButton(/^Method:/);
     await selectRadio('Boom lift');
     await applyOnSurface('Turf');

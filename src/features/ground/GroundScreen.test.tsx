@@ -1,20 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildGroundCheck } from '../../../test/support/builders';
-import { retypeKeys } from '../../../test/support/input-sequences';
-import { getFigure, listErrorMessages } from '../../../test/support/screen-queries';
-import { startApp } from '../../../test/support/start-app';
-import { startWithJob } from '../../../test/support/start-with-job';
+import { pressButton, retypeKeys, selectRadio, typeText } from '../../../test/support/input-events';
+import { createJob, openMethod, openTab } from '../../../test/support/screen-flows';
 import {
-  createJob,
   getButton,
-  openMethod,
-  openTab,
-  pressButton,
+  getFigure,
+  listErrorMessages,
   queryButton,
-  selectRadio,
-  typeText,
-} from '../../../test/support/user-actions';
+} from '../../../test/support/screen-queries';
+import { startApp } from '../../../test/support/start-app';
+import { startAppWithJob } from '../../../test/support/start-seeded-app';
 
 const PAD_LABEL = 'Pad size in millimetres';
 const BOOM_URL = '/ground?methodId=boom_lift';
@@ -28,17 +24,26 @@ function getVerdict() {
 }
 
 describe('with no job', () => {
-  it('calculates every output, and offers no Apply', async () => {
+  async function startAppWithBoomInputs() {
     await startApp({ url: BOOM_URL });
     await pressButton(/^Surface:/);
     await selectRadio('Concrete slab');
     await typeText(PAD_LABEL, '500');
+  }
+
+  it('calculates every output', async () => {
+    await startAppWithBoomInputs();
 
     expect(getVerdict()).toHaveTextContent('88%Check');
     expect(getFigure('Leg load')).toHaveTextContent('Leg load64.12 kN · 6.54 t');
     expect(getFigure('Contact pressure')).toHaveTextContent('Contact pressure26.1 t/m²');
     expect(getFigure('Allowable pressure')).toHaveTextContent('Allowable pressure30.0 t/m²');
     expect(getFigure('Minimum pad')).toHaveTextContent('Minimum pad500 mm');
+  });
+
+  it('offers no Apply', async () => {
+    await startAppWithBoomInputs();
+
     expect(queryButton('Apply')).not.toBeOnTheScreen();
   });
 
@@ -54,14 +59,14 @@ describe('with no job', () => {
 
 describe('pad field', () => {
   it.each(['1,200', '1 200'])('reads %j, typed key by key, as 1200 mm', async (keys) => {
-    await startWithJob({ url: BOOM_URL });
+    await startAppWithJob({ url: BOOM_URL });
     await retypeKeys(PAD_LABEL, keys);
 
     expect(screen.getByText(/^1200 mm needs a designed mat/)).toBeVisible();
   });
 
   it.each(['2.8', '15,5'])('refuses %j with no verdict and no Apply', async (keys) => {
-    await startWithJob({ url: BOOM_URL });
+    await startAppWithJob({ url: BOOM_URL });
     await retypeKeys(PAD_LABEL, keys);
 
     expect(getPadField()).toHaveDisplayValue(keys);
@@ -71,7 +76,7 @@ describe('pad field', () => {
   });
 
   it('takes "No pad", the recommended pad and a 50 mm step with one tap each', async () => {
-    await startWithJob({ url: BOOM_URL });
+    await startAppWithJob({ url: BOOM_URL });
     for (const [name, expected] of [
       ['No pad', '0'],
       ['Recommended 700', '700'],
@@ -83,7 +88,7 @@ describe('pad field', () => {
   });
 
   it('keeps a typed pad for another surface, but not for another method', async () => {
-    await startWithJob({ url: BOOM_URL });
+    await startAppWithJob({ url: BOOM_URL });
     await typeText(PAD_LABEL, '600');
     await pressButton(/^Surface:/);
     await selectRadio('Paving');
@@ -97,7 +102,7 @@ describe('pad field', () => {
 
 describe('verdict', () => {
   it('is Check when the pad alone is Go but the worst wheel overloads it', async () => {
-    await startWithJob({ url: BOOM_URL });
+    await startAppWithJob({ url: BOOM_URL });
     await typeText(PAD_LABEL, '550');
 
     expect(getVerdict()).toHaveTextContent('73%Check');
@@ -106,7 +111,10 @@ describe('verdict', () => {
   });
 
   it('allows only 4 t/m² when the job has soft_ground', async () => {
-    await startWithJob({ job: { hazards: ['soft_ground'] }, url: '/ground?methodId=podium_step' });
+    await startAppWithJob({
+      job: { hazards: ['soft_ground'] },
+      url: '/ground?methodId=podium_step',
+    });
 
     expect(getFigure('Allowable pressure')).toHaveTextContent('Allowable pressure4.0 t/m²');
     expect(getVerdict()).toHaveTextContent(/Not Suitable/);
@@ -115,7 +123,7 @@ describe('verdict', () => {
 
 describe('opening values', () => {
   it('are the chosen method and no pad where its bare feet are Go', async () => {
-    await startWithJob({
+    await startAppWithJob({
       job: { chosenMethodId: 'step_ladder', surfaceId: 'tarmac' },
       url: '/ground',
     });
@@ -126,7 +134,7 @@ describe('opening values', () => {
   });
 
   it('include the saved pad, recomputed on the current surface', async () => {
-    await startWithJob({
+    await startAppWithJob({
       job: { surfaceId: 'paving' },
       groundChecks: [buildGroundCheck({ methodId: 'boom_lift', chosenPad_mm: 750 })],
       url: BOOM_URL,
@@ -137,7 +145,7 @@ describe('opening values', () => {
   });
 
   it('are the method from Check Ground and its recommended pad, for that visit only', async () => {
-    await startWithJob({ job: { chosenMethodId: 'step_ladder' }, url: '/method/boom_lift' });
+    await startAppWithJob({ job: { chosenMethodId: 'step_ladder' }, url: '/method/boom_lift' });
     await pressButton('Check Ground');
     expect(getButton('Method: Boom lift')).toBeVisible();
     expect(getPadField()).toHaveDisplayValue('700');
@@ -148,7 +156,7 @@ describe('opening values', () => {
   });
 
   it('ignore the unapplied inputs of the previous visit', async () => {
-    await startWithJob({
+    await startAppWithJob({
       job: { chosenMethodId: 'tower_narrow', surfaceId: 'turf' },
       url: '/ground',
     });
@@ -165,7 +173,10 @@ describe('opening values', () => {
   });
 
   it('never include the pad of the previous job', async () => {
-    await startWithJob({ groundChecks: [buildGroundCheck({ chosenPad_mm: 450 })], url: '/ground' });
+    await startAppWithJob({
+      groundChecks: [buildGroundCheck({ chosenPad_mm: 450 })],
+      url: '/ground',
+    });
     await typeText(PAD_LABEL, '650');
     await openTab('Set-Down');
     await createJob({ label: 'Bay 2' });

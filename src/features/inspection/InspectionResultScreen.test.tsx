@@ -4,24 +4,21 @@ import { getChecklist } from '@/domain/catalogue';
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 
 import { buildInspection } from '../../../test/support/builders';
-import { buildInspectedRecord, buildSelectedRecord } from '../../../test/support/job-records';
-import { startAppWithRecords, typeKeys } from '../../../test/support/record-screens';
+import { pressButton, typeKeys, typeText } from '../../../test/support/input-events';
+import { buildInspectedRecord, buildSelectedRecord } from '../../../test/support/record-presets';
+import { answerChecklist } from '../../../test/support/screen-flows';
+import { getButton, queryButton } from '../../../test/support/screen-queries';
+import { startAppWithRecords } from '../../../test/support/start-seeded-app';
 import { getOnlyRecord } from '../../../test/support/stored-records';
-import {
-  answerChecklist,
-  getButton,
-  pressButton,
-  queryButton,
-  typeText,
-} from '../../../test/support/user-actions';
 
 const RESULT_URL = '/inspection-result?jobId=job-1&inspectionId=job-1-inspection';
 
 describe('a Fail', () => {
   const failedRecord = buildInspectedRecord({ inspection: { result: 'Fail' } });
 
-  it('shows "Do not use" with only the failed items, and returns a Ready job to Draft', async () => {
-    const items = getChecklist('podium');
+  const items = getChecklist('podium');
+
+  async function submitFailOnReadyJob() {
     const device = await startAppWithRecords(
       '/inspection?jobId=job-1&methodId=podium_step',
       buildInspectedRecord(),
@@ -29,11 +26,21 @@ describe('a Fail', () => {
     await answerChecklist((index) => (index === 1 || index === 7 ? 'Fail' : 'Pass'));
     await typeText(`Note: ${items[1].text}`, 'Cracked weld');
     await pressButton('Submit');
+    return device;
+  }
+
+  it('shows "Do not use" with only the failed items', async () => {
+    await submitFailOnReadyJob();
 
     for (const text of ['Do not use', items[1].text, 'Cracked weld', items[7].text]) {
       expect(screen.getByText(text)).toBeVisible();
     }
     expect(screen.queryByText(items[0].text)).toBeNull();
+  });
+
+  it('returns a Ready job to Draft', async () => {
+    const device = await submitFailOnReadyJob();
+
     expect(await getOnlyRecord(device)).toMatchObject({
       job: { status: 'Draft' },
       inspections: [{ result: 'Pass' }, { result: 'Fail' }],

@@ -3,30 +3,27 @@ import { screen, within } from '@testing-library/react-native';
 import { getChecklist } from '@/domain/catalogue';
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 
-import { buildInspectionDraft, TEST_TIME } from '../../../test/support/builders';
+import { buildInspectionDraft } from '../../../test/support/builders';
+import {
+  doubleTapButton,
+  pressButton,
+  typeKeys,
+  typeText,
+} from '../../../test/support/input-events';
 import {
   buildInspectedRecord,
   buildSelectedRecord,
   buildTaggedRecord,
-  EXPIRY_TIME,
-  HOUR_MS,
-} from '../../../test/support/job-records';
+} from '../../../test/support/record-presets';
+import { answerChecklist, openUrl } from '../../../test/support/screen-flows';
+import { getButton, queryButton } from '../../../test/support/screen-queries';
+import { restartApp, startApp } from '../../../test/support/start-app';
 import {
   createDeviceWithRecords,
-  doubleTap,
-  openUrl,
   startAppWithRecords,
-  typeKeys,
-} from '../../../test/support/record-screens';
-import { restartApp, startApp } from '../../../test/support/start-app';
+} from '../../../test/support/start-seeded-app';
 import { getOnlyRecord } from '../../../test/support/stored-records';
-import {
-  answerChecklist,
-  getButton,
-  pressButton,
-  queryButton,
-  typeText,
-} from '../../../test/support/user-actions';
+import { EXPIRY_TIME, HOUR_MS, TEST_TIME } from '../../../test/support/time-constants';
 
 const INSPECTION_URL = '/inspection?jobId=job-1&methodId=podium_step';
 const ITEMS = getChecklist('podium');
@@ -63,11 +60,17 @@ describe('answering', () => {
     expect(getButton('Submit')).toBeDisabled();
   });
 
-  it('starts blank after a Fail, and offers no N/A for the failed item', async () => {
+  it('starts blank after a Fail', async () => {
     const record = buildInspectedRecord({ inspection: { result: 'Fail' } });
     await startAppWithRecords(INSPECTION_URL, record);
 
     expect(listCheckedAnswers()).toEqual([]);
+  });
+
+  it('offers no N/A for an item that failed the previous inspection', async () => {
+    const record = buildInspectedRecord({ inspection: { result: 'Fail' } });
+    await startAppWithRecords(INSPECTION_URL, record);
+
     expect(screen.getByText('Failed last time, so it cannot be N/A.')).toBeVisible();
     expect(within(screen.getByLabelText(ITEMS[0].text)).queryByLabelText('N/A')).toBeNull();
     expect(screen.getAllByLabelText('N/A')).toHaveLength(ITEMS.length - 1);
@@ -102,7 +105,7 @@ describe('Submit', () => {
   it('saves one inspection on a double tap', async () => {
     const device = await startAppWithRecords(INSPECTION_URL, buildSelectedRecord());
     await answerChecklist();
-    await doubleTap('Submit');
+    await doubleTapButton('Submit');
 
     expect((await getOnlyRecord(device)).inspections).toHaveLength(1);
   });
@@ -110,7 +113,7 @@ describe('Submit', () => {
   it('keeps "Do not use" on screen when the second tap of a double tap lands on Done', async () => {
     await startAppWithRecords(INSPECTION_URL, buildSelectedRecord());
     await answerChecklist((index) => (index === 0 ? 'Fail' : 'Pass'));
-    await doubleTap('Submit', 'Done');
+    await doubleTapButton('Submit', 'Done');
 
     expect(screen.queryByText('Do not use')).toBeVisible();
   });

@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildJob } from '../../../test/support/builders';
-import { READY_JOB, startWithJob, TAGGED_JOB } from '../../../test/support/start-with-job';
+import { pressButton, selectRadio, typeText } from '../../../test/support/input-events';
+import { queryButton } from '../../../test/support/screen-queries';
+import { READY_JOB, startAppWithJob, TAGGED_JOB } from '../../../test/support/start-seeded-app';
 import { getOnlyRecord } from '../../../test/support/stored-records';
-import {
-  pressButton,
-  queryButton,
-  selectRadio,
-  typeText,
-} from '../../../test/support/user-actions';
 
 const url = '/job-setup?jobId=job-1';
 
@@ -19,7 +15,7 @@ it('leaves a Ready job unchanged when it is saved with no edit', async () => {
     hazards: ['live_doorway'],
     isDoorLocked: true,
   };
-  const device = await startWithJob({ ...READY_JOB, job, url });
+  const device = await startAppWithJob({ ...READY_JOB, job, url });
   await pressButton('Save');
 
   expect(screen).toHavePathname('/');
@@ -27,7 +23,7 @@ it('leaves a Ready job unchanged when it is saved with no edit', async () => {
 });
 
 it('keeps a job Ready when only siteLabel changes', async () => {
-  const device = await startWithJob({ ...READY_JOB, url });
+  const device = await startAppWithJob({ ...READY_JOB, url });
   await typeText('Site label', 'Unit 5 soffit');
   await pressButton('Save');
 
@@ -38,8 +34,8 @@ it('keeps a job Ready when only siteLabel changes', async () => {
   expect(device.toasts).toEqual([]);
 });
 
-it('returns a Ready job to Draft, and says so, when the duty changes', async () => {
-  const device = await startWithJob({ ...READY_JOB, url });
+it('returns a Ready job to Draft with a toast when the duty changes', async () => {
+  const device = await startAppWithJob({ ...READY_JOB, url });
   await selectRadio('Medium');
   await pressButton('Save');
 
@@ -48,7 +44,7 @@ it('returns a Ready job to Draft, and says so, when the duty changes', async () 
 });
 
 it('opens with a height that was still being typed on Set-Down', async () => {
-  await startWithJob();
+  await startAppWithJob();
   await typeText('Working height in metres', '6');
   await pressButton('Edit job');
 
@@ -56,14 +52,14 @@ it('opens with a height that was still being typed on Set-Down', async () => {
 });
 
 it('shows the tag instead of a form when the job is Tagged', async () => {
-  await startWithJob({ ...TAGGED_JOB, url });
+  await startAppWithJob({ ...TAGGED_JOB, url });
 
   expect(screen).toHavePathname('/tag/job-1');
   expect(queryButton('Save')).not.toBeOnTheScreen();
 });
 
 it('explains a jobId that matches no job', async () => {
-  await startWithJob({ url: '/job-setup?jobId=missing' });
+  await startAppWithJob({ url: '/job-setup?jobId=missing' });
 
   expect(screen.getByText('This job has been deleted.')).toBeVisible();
 });

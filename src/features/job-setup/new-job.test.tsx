@@ -2,21 +2,24 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 
-import { pressRepeatedly, retypeKeys } from '../../../test/support/input-sequences';
-import { getRadio, listErrorMessages } from '../../../test/support/screen-queries';
-import { restartApp, startApp, waitUntilIdle } from '../../../test/support/start-app';
-import { startWithJob } from '../../../test/support/start-with-job';
-import { getOnlyRecord, listStoredRecords } from '../../../test/support/stored-records';
 import {
-  createJob,
-  fillJobForm,
-  getButton,
-  getRankedRow,
+  doubleTapButton,
   pressButton,
+  retypeKeys,
   typeText,
-} from '../../../test/support/user-actions';
+} from '../../../test/support/input-events';
+import { createJob, fillJobForm } from '../../../test/support/screen-flows';
+import {
+  getButton,
+  getRadio,
+  getRankedRow,
+  listErrorMessages,
+} from '../../../test/support/screen-queries';
+import { restartApp, startApp, waitUntilIdle } from '../../../test/support/start-app';
+import { startAppWithJob } from '../../../test/support/start-seeded-app';
+import { getOnlyRecord, listStoredRecords } from '../../../test/support/stored-records';
 
-function startOnNewJob() {
+function startAppAtJobForm() {
   return startApp({ url: '/job-setup' });
 }
 
@@ -52,7 +55,7 @@ it('saves every input as a Draft and opens Set-Down, also from Tags', async () =
 });
 
 it('preselects no duty and no ground, even after another job', async () => {
-  await startWithJob({ url: '/job-setup' });
+  await startAppWithJob({ url: '/job-setup' });
 
   const checkedRadios = screen.getAllByRole('radio', { checked: true });
   expect(checkedRadios.map(({ props }) => props.accessibilityLabel)).toEqual([
@@ -62,7 +65,7 @@ it('preselects no duty and no ground, even after another job', async () => {
 });
 
 it('shows an inline error for each missing input and stores nothing', async () => {
-  const device = await startOnNewJob();
+  const device = await startAppAtJobForm();
   await pressButton('Save');
 
   expect(listErrorMessages()).toEqual([
@@ -75,7 +78,7 @@ it('shows an inline error for each missing input and stores nothing', async () =
 });
 
 it('shows a height error from blur until the height is corrected', async () => {
-  await startOnNewJob();
+  await startAppAtJobForm();
   await retypeKeys('Working height', '31');
   expect(listErrorMessages()).toEqual([]);
 
@@ -91,7 +94,7 @@ it.each([
   ['2.8', 2.8],
   ['1,5', 1.5],
 ])('saves %j, typed key by key in a field that keeps focus, as %d m', async (keys, expected) => {
-  const device = await startOnNewJob();
+  const device = await startAppAtJobForm();
   await fillJobForm({ height: '9' });
   await retypeKeys('Working height', keys);
   await pressButton('Save');
@@ -100,7 +103,7 @@ it.each([
 });
 
 it('steps the typed height by 0.1 m', async () => {
-  await startOnNewJob();
+  await startAppAtJobForm();
   await typeText('Working height', '2,8');
   await pressButton('Increase height');
 
@@ -108,7 +111,7 @@ it('steps the typed height by 0.1 m', async () => {
 });
 
 it('offers Door locked only with Live doorway, and unticked each time', async () => {
-  await startOnNewJob();
+  await startAppAtJobForm();
   await pressButton('Live doorway');
   fireEvent.press(screen.getByLabelText('Door locked'));
   await pressButton('Live doorway');
@@ -119,7 +122,7 @@ it('offers Door locked only with Live doorway, and unticked each time', async ()
 });
 
 it('does not exclude the step ladder when the live doorway is locked', async () => {
-  await startOnNewJob();
+  await startAppAtJobForm();
   await pressButton('Live doorway');
   fireEvent.press(screen.getByLabelText('Door locked'));
   await fillJobForm();
@@ -129,7 +132,7 @@ it('does not exclude the step ladder when the live doorway is locked', async () 
 });
 
 it('saves Client and address after the section is collapsed again', async () => {
-  const device = await startOnNewJob();
+  const device = await startAppAtJobForm();
   expect(screen.queryByLabelText('Client')).not.toBeOnTheScreen();
   await pressButton('Client and address');
   await typeText('Client', "O'Neill & Sons");
@@ -145,7 +148,7 @@ it('saves Client and address after the section is collapsed again', async () => 
 });
 
 it('expands Client and address to show an error inside it', async () => {
-  await startOnNewJob();
+  await startAppAtJobForm();
   await pressButton('Client and address');
   await typeText('Client', 'x'.repeat(61));
   await pressButton('Client and address');
@@ -155,15 +158,15 @@ it('expands Client and address to show an error inside it', async () => {
 });
 
 it('creates one job on a double tap of Save', async () => {
-  const device = await startOnNewJob();
+  const device = await startAppAtJobForm();
   await fillJobForm();
-  await pressRepeatedly('Save');
+  await doubleTapButton('Save');
 
   expect(await listStoredRecords(device)).toHaveLength(1);
 });
 
 it('shows the toast and keeps the form for a retry when the write fails', async () => {
-  const device = await startOnNewJob();
+  const device = await startAppAtJobForm();
   await fillJobForm({ label: 'Bay 2' });
   device.stores.failNextWrite();
   await pressButton('Save');
@@ -175,7 +178,7 @@ it('shows the toast and keeps the form for a retry when the write fails', async 
 });
 
 it('keeps the new job active after a restart', async () => {
-  const device = await startWithJob();
+  const device = await startAppWithJob();
   await createJob({ label: 'Bay 2' });
   await restartApp(device);
 
@@ -184,14 +187,14 @@ it('keeps the new job active after a restart', async () => {
 
 describe('Close', () => {
   it('leaves an untouched form without a question', async () => {
-    await startOnNewJob();
+    await startAppAtJobForm();
     await pressButton('Close');
 
     expect(screen).toHavePathname('/');
   });
 
   it('keeps an edited form until the user chooses Discard', async () => {
-    await startOnNewJob();
+    await startAppAtJobForm();
     await typeText('Site label', 'Bay 2');
     await pressButton('Close');
     await pressButton('Keep editing');

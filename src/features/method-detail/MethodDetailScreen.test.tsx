@@ -5,22 +5,22 @@ import { listInstructions } from '@/domain/instructions';
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 
 import { buildJob } from '../../../test/support/builders';
-import { pressRepeatedly } from '../../../test/support/input-sequences';
-import { getFigure, listErrorMessages } from '../../../test/support/screen-queries';
-import { READY_JOB, startWithJob, TAGGED_JOB } from '../../../test/support/start-with-job';
-import { getOnlyRecord } from '../../../test/support/stored-records';
+import { doubleTapButton, pressButton } from '../../../test/support/input-events';
+import { openMethod } from '../../../test/support/screen-flows';
 import {
   getButton,
+  getFigure,
   getRankedRow,
-  openMethod,
-  pressButton,
+  listErrorMessages,
   queryButton,
-} from '../../../test/support/user-actions';
+} from '../../../test/support/screen-queries';
+import { READY_JOB, startAppWithJob, TAGGED_JOB } from '../../../test/support/start-seeded-app';
+import { getOnlyRecord } from '../../../test/support/stored-records';
 
 const PODIUM_URL = '/method/podium_step';
 
-it('shows typical figures, and says which do not apply', async () => {
-  await startWithJob({ url: PODIUM_URL });
+it('shows typical figures, with "Does not apply" for absent ones', async () => {
+  await startAppWithJob({ url: PODIUM_URL });
 
   expect(getFigure('Laden mass')).toHaveTextContent('Laden mass190 kg');
   expect(getFigure('Pitch')).toHaveTextContent('PitchDoes not apply');
@@ -30,7 +30,7 @@ it('shows typical figures, and says which do not apply', async () => {
 });
 
 it('numbers every set-down instruction', async () => {
-  await startWithJob({ url: PODIUM_URL });
+  await startAppWithJob({ url: PODIUM_URL });
 
   listInstructions(getMethod(ACCESS_METHODS, 'podium_step'), buildJob()).forEach((text, index) => {
     expect(getFigure(text)).toHaveTextContent(`${index + 1}${text}`);
@@ -38,7 +38,7 @@ it('numbers every set-down instruction', async () => {
 });
 
 it('shows every reason of an excluded method, worst first', async () => {
-  await startWithJob({
+  await startAppWithJob({
     job: { hazards: ['live_doorway', 'public_area'], duty: 'Medium' },
     url: '/method/step_ladder',
   });
@@ -52,7 +52,7 @@ it('shows every reason of an excluded method, worst first', async () => {
 });
 
 it('opens Inspect and Fit Photo for its own method without changing the choice', async () => {
-  const device = await startWithJob({ ...READY_JOB, url: '/method/step_ladder' });
+  const device = await startAppWithJob({ ...READY_JOB, url: '/method/step_ladder' });
   await pressButton('Inspect');
   expect(screen).toHavePathnameWithParams('/inspection?jobId=job-1&methodId=step_ladder');
 
@@ -64,7 +64,7 @@ it('opens Inspect and Fit Photo for its own method without changing the choice',
 });
 
 it('offers only the tag when the job is Tagged', async () => {
-  await startWithJob({ ...TAGGED_JOB, url: '/method/step_ladder' });
+  await startAppWithJob({ ...TAGGED_JOB, url: '/method/step_ladder' });
   expect(queryButton(/^(Select for Job|Inspect|Fit Photo)$/)).not.toBeOnTheScreen();
 
   await pressButton('Read-only: view the tag');
@@ -73,7 +73,7 @@ it('offers only the tag when the job is Tagged', async () => {
 
 describe('Select for Job', () => {
   it('returns to Set-Down with the row marked', async () => {
-    const device = await startWithJob({ url: PODIUM_URL });
+    const device = await startAppWithJob({ url: PODIUM_URL });
     await pressButton('Select for Job');
 
     expect(screen).toHavePathname('/');
@@ -85,20 +85,20 @@ describe('Select for Job', () => {
   });
 
   it('opens Ground when the method needs pads', async () => {
-    await startWithJob({ url: '/method/boom_lift' });
+    await startAppWithJob({ url: '/method/boom_lift' });
     await pressButton('Select for Job');
 
     expect(getButton('Method: Boom lift')).toBeVisible();
   });
 
   it('is disabled for a NotSuitable method', async () => {
-    await startWithJob({ url: '/method/hop_up' });
+    await startAppWithJob({ url: '/method/hop_up' });
 
     expect(getButton('Select for Job')).toBeDisabled();
   });
 
-  it('returns a Ready job to Draft, and says so, for an uninspected method', async () => {
-    const device = await startWithJob({ ...READY_JOB, url: '/method/step_ladder' });
+  it('returns a Ready job to Draft with a toast for an uninspected method', async () => {
+    const device = await startAppWithJob({ ...READY_JOB, url: '/method/step_ladder' });
     await pressButton('Select for Job');
 
     expect((await getOnlyRecord(device)).job.status).toBe('Draft');
@@ -106,15 +106,15 @@ describe('Select for Job', () => {
   });
 
   it('writes once on a double tap', async () => {
-    const device = await startWithJob({ url: PODIUM_URL });
+    const device = await startAppWithJob({ url: PODIUM_URL });
     const saveJob = jest.spyOn(device.stores.jobStore, 'saveJob');
-    await pressRepeatedly('Select for Job');
+    await doubleTapButton('Select for Job');
 
     expect(saveJob).toHaveBeenCalledTimes(1);
   });
 
   it('shows the toast and keeps the sheet open when the write fails', async () => {
-    const device = await startWithJob({ url: PODIUM_URL });
+    const device = await startAppWithJob({ url: PODIUM_URL });
     device.stores.failNextWrite();
     await pressButton('Select for Job');
 

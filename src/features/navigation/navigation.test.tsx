@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openUrl } from '../../../test/support/record-screens';
+import { pressButton } from '../../../test/support/input-events';
+import { openTab, openUrl } from '../../../test/support/screen-flows';
+import { getButton } from '../../../test/support/screen-queries';
 import { startApp } from '../../../test/support/start-app';
-import { startWithJob } from '../../../test/support/start-with-job';
-import { getButton, openTab, pressButton } from '../../../test/support/user-actions';
+import { startAppWithJob } from '../../../test/support/start-seeded-app';
 
 it('opens each of the four tabs', async () => {
   await startApp();
@@ -16,7 +17,7 @@ it('opens each of the four tabs', async () => {
 it.each(['/unknown/path', '/method/crane', '/equipment/crane'])(
   'opens Set-Down for %s',
   async (url) => {
-    await startWithJob({ url });
+    await startAppWithJob({ url });
 
     expect(screen).toHavePathname('/');
     expect(screen.getByRole('heading', { name: 'Unit 4 soffit' })).toBeVisible();
@@ -38,13 +39,13 @@ it('stacks no second tab bar when an unknown link arrives while the app runs', a
 });
 
 it('opens Ground on the chosen method when methodId is unknown', async () => {
-  await startWithJob({ job: { chosenMethodId: 'step_ladder' }, url: '/ground?methodId=crane' });
+  await startAppWithJob({ job: { chosenMethodId: 'step_ladder' }, url: '/ground?methodId=crane' });
 
   expect(getButton('Method: Step ladder')).toBeVisible();
 });
 
 it('closes a linked Method Detail to Set-Down', async () => {
-  await startWithJob({ url: '/method/podium_step' });
+  await startAppWithJob({ url: '/method/podium_step' });
   await pressButton('Close');
 
   expect(screen).toHavePathname('/');

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../test/fakes/fake-device';
 import { buildJob } from '../../../test/support/builders';
+import { pressButton } from '../../../test/support/input-events';
 import { startApp } from '../../../test/support/start-app';
-import { pressButton } from '../../../test/support/user-actions';
 
-async function startWithLockedDatabase() {
+async function startAppWithLockedDatabase() {
   const device = createFakeDevice();
   await device.stores.jobStore.createJob({ job: buildJob() });
   const openStores = jest
@@ -16,7 +16,7 @@ async function startWithLockedDatabase() {
 }
 
 it('shows the error for as long as the database does not open', async () => {
-  const openStores = await startWithLockedDatabase();
+  const openStores = await startAppWithLockedDatabase();
   await pressButton('Retry');
 
   expect(openStores).toHaveBeenCalledTimes(2);
@@ -25,7 +25,7 @@ it('shows the error for as long as the database does not open', async () => {
 });
 
 it('opens the stored job when Retry succeeds', async () => {
-  const openStores = await startWithLockedDatabase();
+  const openStores = await startAppWithLockedDatabase();
   openStores.mockRestore();
   await pressButton('Retry');
 

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/support/input-events';
+import { openMethod, openTab } from '../../../test/support/screen-flows';
 import { restartApp } from '../../../test/support/start-app';
-import { READY_JOB, startWithJob } from '../../../test/support/start-with-job';
+import { READY_JOB, startAppWithJob } from '../../../test/support/start-seeded-app';
 import { getOnlyRecord } from '../../../test/support/stored-records';
-import { openMethod, openTab, pressButton } from '../../../test/support/user-actions';
 
 // React logs each error that a boundary catches.
 beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => {}));
 afterEach(() => console.error.mockRestore());
 
-async function startWithFailingCamera() {
-  const device = await startWithJob(READY_JOB);
+async function startAppWithFailingCamera() {
+  const device = await startAppWithJob(READY_JOB);
   device.services.camera.CameraView = () => {
     throw new Error('CameraView failed to render');
   };
@@ -18,7 +19,7 @@ async function startWithFailingCamera() {
 }
 
 it('shows the recovery screen when a screen throws, with the data intact', async () => {
-  const device = await startWithFailingCamera();
+  const device = await startAppWithFailingCamera();
   const record = await getOnlyRecord(device);
   await pressButton(/^Photo step/);
 
@@ -28,7 +29,7 @@ it('shows the recovery screen when a screen throws, with the data intact', async
 });
 
 it('reopens on a working Set-Down, not on the screen that throws', async () => {
-  await startWithFailingCamera();
+  await startAppWithFailingCamera();
   await pressButton(/^Photo step/);
   await pressButton('Reopen Footing');
   await openMethod('Podium step');
@@ -37,7 +38,7 @@ it('reopens on a working Set-Down, not on the screen that throws', async () => {
 });
 
 it('reopens on Set-Down when a link started the app on the screen that throws', async () => {
-  const device = await startWithFailingCamera();
+  const device = await startAppWithFailingCamera();
   await restartApp(device, '/workface?jobId=job-1&methodId=podium_step');
   await pressButton('Reopen Footing');
 
@@ -45,7 +46,7 @@ it('reopens on Set-Down when a link started the app on the screen that throws', 
 });
 
 it('reaches Settings, with the job still stored, when the active job cannot be rendered', async () => {
-  const device = await startWithJob({ job: { surfaceId: 'unknown_surface' } });
+  const device = await startAppWithJob({ job: { surfaceId: 'unknown_surface' } });
   await pressButton('Reopen with no job open');
   await openTab('Settings');
 

@@ -2,19 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { PLOT_LEFT, PLOT_RIGHT_MARGIN } from './chart/chart-scale';
 import { buildGroundCheck, buildInspection } from '../../../test/support/builders';
-import { LAYOUT, startApp } from '../../../test/support/start-app';
-import { READY_JOB, startWithJob } from '../../../test/support/start-with-job';
-import { getOnlyRecord } from '../../../test/support/stored-records';
+import { fireGesture, pressButton, typeText } from '../../../test/support/input-events';
+import { createJob } from '../../../test/support/screen-flows';
 import {
-  createJob,
-  fireGesture,
   getButton,
   getRankedRow,
   listRankedRows,
-  pressButton,
   queryButton,
-  typeText,
-} from '../../../test/support/user-actions';
+} from '../../../test/support/screen-queries';
+import { LAYOUT, startApp } from '../../../test/support/start-app';
+import { READY_JOB, startAppWithJob } from '../../../test/support/start-seeded-app';
+import { getOnlyRecord } from '../../../test/support/stored-records';
 
 const FIRST_BAR_X = PLOT_LEFT + 5;
 const LAST_BAR_X = LAYOUT.width - PLOT_RIGHT_MARGIN - 5;
@@ -34,7 +32,7 @@ describe('states', () => {
   });
 
   it('shows the excluding hazard as the reason of an excluded row', async () => {
-    await startWithJob({ job: { hazards: ['live_doorway'], height_m: 5 } });
+    await startAppWithJob({ job: { hazards: ['live_doorway'], height_m: 5 } });
 
     expect(getRankedRow('Step ladder')).toMatchObject({
       flag: 'Not Suitable',
@@ -43,7 +41,7 @@ describe('states', () => {
   });
 
   it('warns about power lines when the job has overhead_lines', async () => {
-    await startWithJob({ job: { hazards: ['overhead_lines'] } });
+    await startAppWithJob({ job: { hazards: ['overhead_lines'] } });
 
     expect(
       screen.getByText('Within 10 m of power lines, stop and call the network operator.'),
@@ -51,14 +49,14 @@ describe('states', () => {
   });
 
   it('names the blocker and the remedy when no method is Go or Check', async () => {
-    await startWithJob({ job: { surfaceId: 'trench_edge' } });
+    await startAppWithJob({ job: { surfaceId: 'trench_edge' } });
 
     expect(screen.getByText('No method suits this job')).toBeVisible();
     expect(screen.getByText(/trench edge rules out all 12 methods. Move back/)).toBeVisible();
   });
 
   it('suggests working from the ground at 2.0 m but not at 2.1 m', async () => {
-    await startWithJob({ job: { height_m: 2 } });
+    await startAppWithJob({ job: { height_m: 2 } });
     expect(screen.getByText('Can you do this from the ground?')).toBeVisible();
 
     await pressButton('Increase height');
@@ -68,7 +66,7 @@ describe('states', () => {
 
 describe('task chips', () => {
   it('hides rows without renumbering them or changing the job', async () => {
-    const device = await startWithJob();
+    const device = await startAppWithJob();
     const [allRows, record] = [listRankedRows(), await getOnlyRecord(device)];
     await pressButton('Heavy Fixing');
 
@@ -78,7 +76,7 @@ describe('task chips', () => {
   });
 
   it('does not filter the next job', async () => {
-    await startWithJob();
+    await startAppWithJob();
     await pressButton('Heavy Fixing');
     await createJob({ label: 'Bay 2' });
 
@@ -89,14 +87,14 @@ describe('task chips', () => {
 
 describe('reach chart', () => {
   it('opens Method Detail for a tapped bar, with the shortest reach first', async () => {
-    await startWithJob();
+    await startAppWithJob();
     await fireGesture('reach-chart-tap', [{ x: FIRST_BAR_X }]);
 
     expect(screen).toHavePathname('/method/hop_up');
   });
 
   it('opens only the bars that the task chip leaves visible', async () => {
-    await startWithJob();
+    await startAppWithJob();
     await pressButton('Heavy Fixing');
     await fireGesture('reach-chart-tap', [{ x: FIRST_BAR_X }]);
     expect(screen).toHavePathname('/');
@@ -108,7 +106,7 @@ describe('reach chart', () => {
 
 describe('next-step bar', () => {
   it('marks the steps that are done', async () => {
-    await startWithJob(READY_JOB);
+    await startAppWithJob(READY_JOB);
 
     expect(listStepLabels()).toEqual([
       'Ground step, done',
@@ -119,7 +117,7 @@ describe('next-step bar', () => {
   });
 
   it('opens each step for the chosen method', async () => {
-    await startWithJob({ job: { chosenMethodId: 'step_ladder' } });
+    await startAppWithJob({ job: { chosenMethodId: 'step_ladder' } });
     for (const [step, expectedUrl] of [
       [/^Inspect step/, '/inspection?jobId=job-1&methodId=step_ladder'],
       [/^Photo step/, '/workface?jobId=job-1&methodId=step_ladder'],
@@ -135,7 +133,7 @@ describe('next-step bar', () => {
 
   it('asks for pads again when the saved pad overloads the current ground', async () => {
     const methodId = 'scissor_rough_terrain';
-    await startWithJob({
+    await startAppWithJob({
       job: { chosenMethodId: methodId, height_m: 8, surfaceId: 'turf' },
       groundChecks: [buildGroundCheck({ methodId, chosenPad_mm: 300 })],
       inspections: [buildInspection({ methodId, height_m: 8 })],
@@ -147,7 +145,7 @@ describe('next-step bar', () => {
   });
 
   it('offers no step when the chosen method no longer reaches', async () => {
-    await startWithJob({ ...READY_JOB, job: { chosenMethodId: 'podium_step', height_m: 9 } });
+    await startAppWithJob({ ...READY_JOB, job: { chosenMethodId: 'podium_step', height_m: 9 } });
 
     expect(screen.getByText(/no longer suits this job/)).toBeVisible();
     expect(listStepLabels()).toEqual([]);
@@ -155,7 +153,7 @@ describe('next-step bar', () => {
   });
 
   it('asks for a new inspection of a tower that passed at another height', async () => {
-    await startWithJob({
+    await startAppWithJob({
       job: { chosenMethodId: 'tower_narrow', height_m: 4.1 },
       inspections: [buildInspection({ methodId: 'tower_narrow', height_m: 4 })],
     });
@@ -165,7 +163,7 @@ describe('next-step bar', () => {
   });
 
   it('makes a qualifying Draft Ready on Confirm set-down', async () => {
-    const device = await startWithJob({ ...READY_JOB, job: { chosenMethodId: 'podium_step' } });
+    const device = await startAppWithJob({ ...READY_JOB, job: { chosenMethodId: 'podium_step' } });
     await pressButton('Confirm set-down');
 
     expect(screen.getByText(/Ready to tag/)).toBeVisible();
@@ -173,7 +171,7 @@ describe('next-step bar', () => {
   });
 
   it('refuses Confirm set-down when the height being typed is out of reach', async () => {
-    const device = await startWithJob({ ...READY_JOB, job: { chosenMethodId: 'podium_step' } });
+    const device = await startAppWithJob({ ...READY_JOB, job: { chosenMethodId: 'podium_step' } });
     await typeText('Working height in metres', '9');
     await pressButton('Confirm set-down');
 

@@ -6,20 +6,18 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 
 import { convertHeightToY } from './chart/chart-scale';
-import { retypeKeys } from '../../../test/support/input-sequences';
-import { listErrorMessages } from '../../../test/support/screen-queries';
-import { waitUntilIdle } from '../../../test/support/start-app';
-import { READY_JOB, startWithJob, TAGGED_JOB } from '../../../test/support/start-with-job';
-import { getOnlyRecord } from '../../../test/support/stored-records';
+import { retypeKeys } from '../../../test/support/input-events';
+import { createJob, dragHeightRule, openTab } from '../../../test/support/screen-flows';
 import {
-  createJob,
-  dragHeightRule,
   getButton,
   getRankedRow,
+  listErrorMessages,
   listRankedRows,
-  openTab,
   queryButton,
-} from '../../../test/support/user-actions';
+} from '../../../test/support/screen-queries';
+import { waitUntilIdle } from '../../../test/support/start-app';
+import { READY_JOB, startAppWithJob, TAGGED_JOB } from '../../../test/support/start-seeded-app';
+import { getOnlyRecord } from '../../../test/support/stored-records';
 
 const HEIGHT_LABEL = 'Working height in metres';
 
@@ -58,7 +56,7 @@ async function getStoredHeight(device) {
 
 describe('dragging the rule', () => {
   it('re-ranks the list before the release', async () => {
-    const device = await startWithJob();
+    const device = await startAppWithJob();
     await beginDrag(2.8);
     await sendRuleEvent(9);
 
@@ -68,7 +66,7 @@ describe('dragging the rule', () => {
   });
 
   it('writes height_m once, on release', async () => {
-    const device = await startWithJob();
+    const device = await startAppWithJob();
     const saveJob = jest.spyOn(device.stores.jobStore, 'saveJob');
     await beginDrag(2.8);
     await sendRuleEvent(5);
@@ -79,7 +77,7 @@ describe('dragging the rule', () => {
   });
 
   it('shows the toast and ranks the saved height again when the write fails', async () => {
-    const device = await startWithJob();
+    const device = await startAppWithJob();
     device.stores.failNextWrite();
     await dragHeightRule(2.8, 9);
 
@@ -88,8 +86,8 @@ describe('dragging the rule', () => {
     expect(listRankedRows()[0].name).toBe('Podium step');
   });
 
-  it('returns a Ready job to Draft, and says so', async () => {
-    const device = await startWithJob(READY_JOB);
+  it('returns a Ready job to Draft with a toast', async () => {
+    const device = await startAppWithJob(READY_JOB);
     await dragHeightRule(2.8, 3);
 
     expect((await getOnlyRecord(device)).job.status).toBe('Draft');
@@ -97,7 +95,7 @@ describe('dragging the rule', () => {
   });
 
   it('keeps a job Ready when the release is at the saved height', async () => {
-    const device = await startWithJob(READY_JOB);
+    const device = await startAppWithJob(READY_JOB);
     await dragHeightRule(2.8, 9, 2.8);
 
     expect((await getOnlyRecord(device)).job.status).toBe('Ready');
@@ -106,7 +104,7 @@ describe('dragging the rule', () => {
 
 describe('typing a height', () => {
   it('saves "2.8", typed key by key, on blur', async () => {
-    const device = await startWithJob({ job: { height_m: 9 } });
+    const device = await startAppWithJob({ job: { height_m: 9 } });
     await retypeKeys(HEIGHT_LABEL, '2.8');
     await blurHeightField();
 
@@ -114,7 +112,7 @@ describe('typing a height', () => {
   });
 
   it('saves "1,5" as 1.5 when the tab changes while the field has focus', async () => {
-    const device = await startWithJob();
+    const device = await startAppWithJob();
     await retypeKeys(HEIGHT_LABEL, '1,5');
     await openTab('Settings');
 
@@ -122,7 +120,7 @@ describe('typing a height', () => {
   });
 
   it('refuses "31" with its reason, and does not save its valid prefix', async () => {
-    const device = await startWithJob();
+    const device = await startAppWithJob();
     await retypeKeys(HEIGHT_LABEL, '31');
     await blurHeightField();
 
@@ -131,7 +129,7 @@ describe('typing a height', () => {
   });
 
   it('does not show a refused entry on the next job', async () => {
-    await startWithJob();
+    await startAppWithJob();
     await retypeKeys(HEIGHT_LABEL, '31');
     await blurHeightField();
     await createJob({ label: 'Bay 2', height: '2.8' });
@@ -141,7 +139,7 @@ describe('typing a height', () => {
 });
 
 it('counts every tap of a stepper, also before the previous write has finished', async () => {
-  const device = await startWithJob();
+  const device = await startAppWithJob();
   const button = getButton('Increase height');
   for (let tapCount = 0; tapCount < 3; tapCount += 1) fireEvent.press(button);
   await waitUntilIdle();
@@ -151,7 +149,7 @@ it('counts every tap of a stepper, also before the previous write has finished',
 
 describe('with a screen reader', () => {
   it('steps the rule by 0.1 m on increment and decrement', async () => {
-    const device = await startWithJob();
+    const device = await startAppWithJob();
     await sendRuleAction('increment');
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '2.9 metres' });
 
@@ -162,7 +160,7 @@ describe('with a screen reader', () => {
 
   it('announces the top method only when it changes', async () => {
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
-    await startWithJob();
+    await startAppWithJob();
     await dragHeightRule(2.8, 2.9);
     await dragHeightRule(2.9, 9);
     await dragHeightRule(9, 30);
@@ -176,7 +174,7 @@ describe('with a screen reader', () => {
 
 describe('on a Tagged job', () => {
   it('says that it is read-only and offers no editing control', async () => {
-    await startWithJob(TAGGED_JOB);
+    await startAppWithJob(TAGGED_JOB);
 
     expect(screen.getByText(/tagged and read-only/)).toBeVisible();
     expect(screen.getByLabelText(HEIGHT_LABEL)).toHaveProp('readOnly', true);
@@ -185,13 +183,13 @@ describe('on a Tagged job', () => {
   });
 
   it('shows that its tag has expired', async () => {
-    await startWithJob({ ...TAGGED_JOB, tag: { ...TAGGED_JOB.tag, validUntil: 0 } });
+    await startAppWithJob({ ...TAGGED_JOB, tag: { ...TAGGED_JOB.tag, validUntil: 0 } });
 
     expect(screen.getByText('Expired')).toBeVisible();
   });
 
   it('ignores a drag and a screen-reader action', async () => {
-    const device = await startWithJob(TAGGED_JOB);
+    const device = await startAppWithJob(TAGGED_JOB);
     await dragHeightRule(2.8, 9);
     await sendRuleAction('increment');
 

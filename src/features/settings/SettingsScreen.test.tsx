@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 import { PALETTES } from '@/theme/tokens';
 
-import { getRadio, listErrorMessages } from '../../../test/support/screen-queries';
+import { pressButton, selectRadio, typeText } from '../../../test/support/input-events';
+import { getButton, getRadio, listErrorMessages } from '../../../test/support/screen-queries';
 import { restartApp, startApp } from '../../../test/support/start-app';
-import { getButton, pressButton, selectRadio, typeText } from '../../../test/support/user-actions';
 
 it('states the metric units', async () => {
   await startApp({ url: '/settings' });

@@ -3,11 +3,15 @@ import { Image } from 'react-native';
 
 import { FILE_DIRECTORY_URI } from '../../../test/fakes/fake-files';
 import { recordCapturedViews } from '../../../test/support/captured-views';
-import { buildInspectedRecord, buildTaggedRecord } from '../../../test/support/job-records';
-import { createDeviceWithRecords, startAppWithRecords } from '../../../test/support/record-screens';
+import { pressButton, typeText } from '../../../test/support/input-events';
+import { buildInspectedRecord, buildTaggedRecord } from '../../../test/support/record-presets';
+import { queryButton } from '../../../test/support/screen-queries';
 import { startApp, waitUntilIdle } from '../../../test/support/start-app';
+import {
+  createDeviceWithRecords,
+  startAppWithRecords,
+} from '../../../test/support/start-seeded-app';
 import { getOnlyRecord } from '../../../test/support/stored-records';
-import { pressButton, queryButton, typeText } from '../../../test/support/user-actions';
 
 const TAG_URL = '/tag/job-1';
 

@@ -3,17 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { BANNER_COLORS } from '@/theme/tokens';
 
 import { buildJobInput, buildRecord } from '../../../test/support/builders';
+import { doubleTapButton, pressButton } from '../../../test/support/input-events';
 import {
   buildInspectedRecord,
   buildSelectedRecord,
   buildTaggedRecord,
-  EXPIRY_TIME,
-  HOUR_MS,
-} from '../../../test/support/job-records';
-import { doubleTap, openUrl, startAppWithRecords } from '../../../test/support/record-screens';
-import { advanceApp } from '../../../test/support/start-app';
+} from '../../../test/support/record-presets';
+import { openUrl } from '../../../test/support/screen-flows';
+import { getButton, queryButton } from '../../../test/support/screen-queries';
+import { advanceTimersInSteps } from '../../../test/support/start-app';
+import { startAppWithRecords } from '../../../test/support/start-seeded-app';
 import { getOnlyRecord, listStoredRecords } from '../../../test/support/stored-records';
-import { getButton, pressButton, queryButton } from '../../../test/support/user-actions';
+import { EXPIRY_TIME, HOUR_MS } from '../../../test/support/time-constants';
 
 const TAG_URL = '/tag/job-1';
 
@@ -41,7 +42,7 @@ describe('a Draft', () => {
 
   it('becomes Ready, and not Tagged, on a double tap of "Confirm set-down"', async () => {
     const device = await startAppWithRecords(TAG_URL, qualifiedDraft);
-    await doubleTap('Confirm set-down', 'Finalise');
+    await doubleTapButton('Confirm set-down', 'Finalise');
 
     expect((await getOnlyRecord(device)).job.status).toBe('Ready');
   });
@@ -73,7 +74,7 @@ describe('Finalise', () => {
   it('is withdrawn when the inspection expires on screen', async () => {
     const device = await startAppWithRecords(TAG_URL, buildInspectedRecord());
     device.now = EXPIRY_TIME;
-    await advanceApp(1, 15_000);
+    await advanceTimersInSteps(1, 15_000);
 
     expect(queryButton('Finalise')).toBeNull();
     expect(getButton('Inspect again')).toBeVisible();
@@ -81,7 +82,7 @@ describe('Finalise', () => {
 
   it('tags once and exports nothing on a double tap', async () => {
     const device = await startAppWithRecords(TAG_URL, buildInspectedRecord());
-    await doubleTap('Finalise', 'Export to Photos');
+    await doubleTapButton('Finalise', 'Export to Photos');
 
     expect((await getOnlyRecord(device)).tag).toMatchObject({ exportedAt: null });
     expect(device.toasts).toEqual([]);
@@ -90,7 +91,7 @@ describe('Finalise', () => {
   it('ignores the second tap of a double tap that closes the screen above it', async () => {
     const device = await startAppWithRecords(TAG_URL, buildInspectedRecord());
     await pressButton(/^Pass · 11 of 11/);
-    await doubleTap('Go to tag', 'Finalise');
+    await doubleTapButton('Go to tag', 'Finalise');
 
     expect((await getOnlyRecord(device)).job.status).toBe('Ready');
   });
@@ -111,7 +112,7 @@ describe('a Tagged job', () => {
     expect(banner).toHaveStyle({ backgroundColor: BANNER_COLORS.Go.fill });
 
     device.now = EXPIRY_TIME;
-    await advanceApp(1, 15_000);
+    await advanceTimersInSteps(1, 15_000);
     expect(banner).toHaveTextContent(/Expired/);
     expect(banner).toHaveStyle({ backgroundColor: BANNER_COLORS.Expired.fill });
   });
@@ -139,7 +140,7 @@ describe('the job actions', () => {
   it('Duplicate copies only the inputs, once, on a double tap', async () => {
     const device = await startAppWithRecords(TAG_URL, taggedRecord);
     device.now += HOUR_MS;
-    await doubleTap('Duplicate as new job');
+    await doubleTapButton('Duplicate as new job');
 
     const job = { ...buildJobInput({ clientName: 'Acme' }), status: 'Draft', chosenMethodId: null };
     expect(await listStoredRecords(device)).toMatchObject([

@@ -4,16 +4,18 @@ import { BANNER_COLORS } from '@/theme/tokens';
 
 import { FILE_DIRECTORY_URI } from '../../../test/fakes/fake-files';
 import { recordCapturedViews } from '../../../test/support/captured-views';
+import { doubleTapButton, pressButton } from '../../../test/support/input-events';
 import {
   buildInspectedRecord,
   buildTaggedRecord,
-  EXPIRY_TIME,
   FAILED_OUTCOME,
   SUPERSEDED_OUTCOME,
-} from '../../../test/support/job-records';
-import { doubleTap, openUrl, startAppWithRecords } from '../../../test/support/record-screens';
+} from '../../../test/support/record-presets';
+import { answerChecklist, openUrl } from '../../../test/support/screen-flows';
+import { queryButton } from '../../../test/support/screen-queries';
+import { startAppWithRecords } from '../../../test/support/start-seeded-app';
 import { getOnlyRecord, listStoredRecords } from '../../../test/support/stored-records';
-import { answerChecklist, pressButton, queryButton } from '../../../test/support/user-actions';
+import { EXPIRY_TIME } from '../../../test/support/time-constants';
 
 const TAG_URL = '/tag/job-1';
 
@@ -110,7 +112,7 @@ describe('Export to Photos', () => {
 
   it('adds one image on a double tap', async () => {
     const device = await startAppWithRecords(TAG_URL, buildTaggedRecord());
-    await doubleTap('Export to Photos');
+    await doubleTapButton('Export to Photos');
 
     expect(device.libraryUris).toHaveLength(1);
   });
@@ -153,7 +155,7 @@ describe('Re-inspect', () => {
   it('opens the checklist of one linked Draft on a double tap', async () => {
     const device = await startAppWithRecords(TAG_URL, taggedRecord);
     device.now = EXPIRY_TIME;
-    await doubleTap('Re-inspect');
+    await doubleTapButton('Re-inspect');
 
     expect(screen.getByLabelText('Equipment ID')).toHaveDisplayValue('PD-17');
     expect(screen.getByText('11 of 11 still to answer')).toBeVisible();
@@ -166,15 +168,25 @@ describe('Re-inspect', () => {
     ]);
   });
 
-  it('marks the old tag Superseded, and links to the new one, once that is finalised', async () => {
+  async function openSupersededTag() {
     const device = await submitReinspection('Pass');
     await pressButton('Go to tag');
     await pressButton('Finalise');
     await openUrl(TAG_URL);
+    return device;
+  }
+
+  it('marks the old tag Superseded once the new one is finalised', async () => {
+    await openSupersededTag();
+
     expect(within(screen.getByTestId('card-banner')).getByText('Superseded')).toBeVisible();
     expect(queryButton('Re-inspect')).toBeNull();
+  });
 
+  it('links a superseded tag to its successor', async () => {
+    const device = await openSupersededTag();
     await pressButton('Open the newer tag');
+
     expect(screen).toHavePathname(`/tag/${await device.stores.settingsStore.getActiveJobId()}`);
   });
 

@@ -1,18 +1,22 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildJob, buildRecord, TEST_TIME } from '../../../test/support/builders';
+import { buildJob, buildRecord } from '../../../test/support/builders';
+import { pressButton, typeText } from '../../../test/support/input-events';
 import {
   buildInspectedRecord,
   buildSelectedRecord,
   buildTaggedRecord,
   FAILED_OUTCOME,
-  HOUR_MS,
   SUPERSEDED_OUTCOME,
-} from '../../../test/support/job-records';
-import { createDeviceWithRecords, startAppWithRecords } from '../../../test/support/record-screens';
+} from '../../../test/support/record-presets';
+import { getButton } from '../../../test/support/screen-queries';
 import { startApp, waitUntilIdle } from '../../../test/support/start-app';
+import {
+  createDeviceWithRecords,
+  startAppWithRecords,
+} from '../../../test/support/start-seeded-app';
 import { listStoredRecords } from '../../../test/support/stored-records';
-import { getButton, pressButton, typeText } from '../../../test/support/user-actions';
+import { HOUR_MS, TEST_TIME } from '../../../test/support/time-constants';
 
 const RECORDS = [
   buildTaggedRecord({ id: 'expired', siteLabel: 'Barn', createdAt: TEST_TIME - 24 * HOUR_MS }),
@@ -95,7 +99,7 @@ describe('the list', () => {
 
   it('reads older jobs only when it is scrolled towards them', async () => {
     const device = await createDeviceWithRecords(
-      ...Array.from({ length: 24 }, (_, index) =>
+      ...Array.from({ length: 28 }, (_, index) =>
         buildSelectedRecord({
           id: `job-${index}`,
           siteLabel: `Site ${index}`,
@@ -105,12 +109,16 @@ describe('the list', () => {
     );
     const listJobs = jest.spyOn(device.stores.jobStore, 'listJobs');
     await startApp({ device, url: '/tags' });
-    expect(listJobs.mock.calls).toMatchObject([[{ cursor: null, limit: 20 }]]);
+    // The first page ends within `onEndReachedThreshold`, so the second is prefetched.
+    expect(listJobs.mock.calls).toMatchObject([
+      [{ cursor: null, limit: 12 }],
+      [{ cursor: { jobId: 'job-11' }, limit: 12 }],
+    ]);
 
-    await scrollList(1100);
     await scrollList(1500);
+    await scrollList(1900);
     expect(listSortedSiteLabels()).toEqual(
-      expect.arrayContaining(['Site 19', 'Site 20', 'Site 23']),
+      expect.arrayContaining(['Site 23', 'Site 24', 'Site 27']),
     );
   });
 

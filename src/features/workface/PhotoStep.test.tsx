@@ -2,14 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import { CAMERA_PHOTO_URI } from '../../../test/fakes/fake-device';
 import { FILE_DIRECTORY_URI } from '../../../test/fakes/fake-files';
-import { buildSelectedRecord } from '../../../test/support/job-records';
+import { pressButton } from '../../../test/support/input-events';
+import { buildSelectedRecord } from '../../../test/support/record-presets';
+import { openUrl } from '../../../test/support/screen-flows';
+import { getButton } from '../../../test/support/screen-queries';
+import { restartApp, startApp } from '../../../test/support/start-app';
 import {
   createDeviceWithRecords,
-  openUrl,
   startAppWithRecords,
-} from '../../../test/support/record-screens';
-import { restartApp, startApp } from '../../../test/support/start-app';
-import { getButton, pressButton } from '../../../test/support/user-actions';
+} from '../../../test/support/start-seeded-app';
 
 const WORKFACE_URL = '/workface?jobId=job-1&methodId=step_ladder';
 const RECORDS = [buildSelectedRecord(), buildSelectedRecord({ id: 'job-2' })];
@@ -21,7 +22,7 @@ function getShownPhotoOrigin(device) {
   return new TextDecoder().decode(device.fileContents.get(uri.replace(FILE_DIRECTORY_URI, '')));
 }
 
-async function startWithCameraPermission(cameraPermission) {
+async function startAppWithCameraPermission(cameraPermission) {
   const device = await createDeviceWithRecords(...RECORDS);
   device.cameraPermission = cameraPermission;
   return startApp({ device, url: WORKFACE_URL });
@@ -29,7 +30,7 @@ async function startWithCameraPermission(cameraPermission) {
 
 describe('the camera', () => {
   it('explains a denial and offers the library', async () => {
-    const device = await startWithCameraPermission('denied');
+    const device = await startAppWithCameraPermission('denied');
     expect(screen.getByText(/uses the camera only to photograph the workface/)).toBeVisible();
 
     await pressButton('Choose from library');
@@ -37,7 +38,7 @@ describe('the camera', () => {
   });
 
   it('starts once blocked access has been granted in Settings', async () => {
-    const device = await startWithCameraPermission('blocked');
+    const device = await startAppWithCameraPermission('blocked');
     await pressButton('Open Settings');
     expect(device.settingsOpenCount).toBe(1);
 
@@ -47,7 +48,7 @@ describe('the camera', () => {
   });
 
   it('can be retried after it fails to start', async () => {
-    const device = await startWithCameraPermission('granted');
+    const device = await startAppWithCameraPermission('granted');
     act(() => screen.UNSAFE_getByType(device.services.camera.CameraView).props.onError());
     expect(screen.getByText('The camera did not start')).toBeVisible();
 

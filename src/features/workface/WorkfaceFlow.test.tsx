@@ -4,22 +4,23 @@ import { StyleSheet } from 'react-native';
 import { SAVE_FAILED_MESSAGE } from '@/lib/error-message';
 
 import { recordCapturedViews } from '../../../test/support/captured-views';
-import { buildSelectedRecord } from '../../../test/support/job-records';
-import { createDeviceWithRecords, doubleTap, typeKeys } from '../../../test/support/record-screens';
-import { startApp } from '../../../test/support/start-app';
-import { getOnlyRecord } from '../../../test/support/stored-records';
 import {
+  doubleTapButton,
   fireGesture,
-  getButton,
   pressButton,
-  queryButton,
+  typeKeys,
   typeText,
-} from '../../../test/support/user-actions';
+} from '../../../test/support/input-events';
+import { buildSelectedRecord } from '../../../test/support/record-presets';
+import { getButton, queryButton } from '../../../test/support/screen-queries';
+import { startApp } from '../../../test/support/start-app';
+import { createDeviceWithRecords } from '../../../test/support/start-seeded-app';
+import { getOnlyRecord } from '../../../test/support/stored-records';
 
 const PORTRAIT_SIZE = { width_px: 1500, height_px: 2000 };
 
 /** Opens the Scale step for the low-level platform, whose base is 1.8 m long. */
-async function startAtScaleStep({ photoSize = PORTRAIT_SIZE, height_m = 2.8 } = {}) {
+async function startAppAtScaleStep({ photoSize = PORTRAIT_SIZE, height_m = 2.8 } = {}) {
   const device = await createDeviceWithRecords(buildSelectedRecord({ height_m }));
   device.photoSize = photoSize;
   await startApp({ device, url: '/workface?jobId=job-1&methodId=low_level_platform' });
@@ -43,8 +44,8 @@ function drawLine(device, length_px: number) {
 }
 
 /** The outline's base starts at (900, 500) in a portrait photo. */
-async function startAtPlaceStep({ lengthText = '2.0', ...options } = {}) {
-  const device = await startAtScaleStep(options);
+async function startAppAtPlaceStep({ lengthText = '2.0', ...options } = {}) {
+  const device = await startAppAtScaleStep(options);
   await drawLine(device, 400);
   await typeText('Reference length', lengthText);
   await pressButton('Next');
@@ -68,7 +69,7 @@ function measurePathWidth(pathData: string) {
 
 describe('the Scale step', () => {
   it('refuses a line that is too short, with the reason', async () => {
-    await drawLine(await startAtScaleStep(), 100);
+    await drawLine(await startAppAtScaleStep(), 100);
     await typeText('Reference length', '2');
     await pressButton('Next');
 
@@ -77,14 +78,14 @@ describe('the Scale step', () => {
   });
 
   it('refuses a length above 20 m, with the range', async () => {
-    await startAtPlaceStep({ lengthText: '20.1' });
+    await startAppAtPlaceStep({ lengthText: '20.1' });
 
     expect(screen.getByText('Too high. Enter 0.1 to 20 m.')).toBeVisible();
     expect(queryButton('Save')).toBeNull();
   });
 
   it('reads "1,5", typed one key at a time, as 1.5 m', async () => {
-    const device = await startAtScaleStep();
+    const device = await startAppAtScaleStep();
     await typeKeys('Reference length', '1,5');
     await pressButton('Next');
 
@@ -92,7 +93,7 @@ describe('the Scale step', () => {
   });
 
   it('moves either end of the line by buttons', async () => {
-    const device = await startAtScaleStep();
+    const device = await startAppAtScaleStep();
     await drawLine(device, 400);
     await pressButton('Move line end down');
     await pressButton('Switch to the other end of the line');
@@ -104,9 +105,9 @@ describe('the Scale step', () => {
   });
 
   it('saves nothing when the second tap of a double tap on Next lands on Save', async () => {
-    const device = await startAtScaleStep();
+    const device = await startAppAtScaleStep();
     await typeText('Reference length', '2');
-    await doubleTap('Next', 'Save');
+    await doubleTapButton('Next', 'Save');
 
     expect((await getOnlyRecord(device)).photos).toHaveLength(0);
   });
@@ -118,14 +119,14 @@ describe('the outline', () => {
     ['landscape', { width_px: 2000, height_px: 1500 }],
     ['letterboxed', { width_px: 900, height_px: 2000 }],
   ])('is 360 px wide for a 1.8 m base and 400 px per 2.0 m in a %s photo', async (_, photoSize) => {
-    const { photo, view } = await savePhoto(await startAtPlaceStep({ photoSize }));
+    const { photo, view } = await savePhoto(await startAppAtPlaceStep({ photoSize }));
 
     expect(photo).toMatchObject({ pxPerMetre: expect.closeTo(200), width_px: photoSize.width_px });
     expect(measurePathWidth(view.svgPaths[0])).toBeCloseTo(360);
   });
 
   it('follows a drag, in photo pixels', async () => {
-    const device = await startAtPlaceStep();
+    const device = await startAppAtPlaceStep();
     const displayScale = getDisplayScale(device);
     await fireGesture('outline-pan', [
       { translationX: 0, translationY: 0 },
@@ -139,7 +140,7 @@ describe('the outline', () => {
   });
 
   it('stops a pinch at 110% and at 90%', async () => {
-    await startAtPlaceStep();
+    await startAppAtPlaceStep();
     await pinchOutline(3);
     expect(screen.getByText('110%')).toBeVisible();
 
@@ -148,7 +149,7 @@ describe('the outline', () => {
   });
 
   it('moves and resizes by buttons, within the same limit', async () => {
-    const device = await startAtPlaceStep();
+    const device = await startAppAtPlaceStep();
     const names = ['Move outline left', 'Move outline down', ...Array(7).fill('Enlarge outline')];
     for (const name of names) fireEvent.press(getButton(name));
     await pressButton('Shrink outline');
@@ -161,13 +162,13 @@ describe('the outline', () => {
   });
 
   it('says when it is larger than the photo', async () => {
-    await startAtPlaceStep({ lengthText: '0.1' });
+    await startAppAtPlaceStep({ lengthText: '0.1' });
 
     expect(screen.getByText(/^Larger than the photo/)).toBeVisible();
   });
 
   it('is labelled with the height that it reaches when the job is higher', async () => {
-    await startAtPlaceStep({ height_m: 9 });
+    await startAppAtPlaceStep({ height_m: 9 });
 
     expect(screen.getByText('Low-level platform at 3.7 m · the job is at 9.0 m')).toBeVisible();
   });
@@ -175,7 +176,7 @@ describe('the outline', () => {
 
 describe('Save', () => {
   it('prints the method, the reference length and the pinch on the photo', async () => {
-    const device = await startAtPlaceStep();
+    const device = await startAppAtPlaceStep();
     await pinchOutline(0.94);
     const { view } = await savePhoto(device);
 
@@ -184,7 +185,7 @@ describe('Save', () => {
   });
 
   it('stores the photo and its thumbnail for the opened method, leaving the choice', async () => {
-    const device = await startAtPlaceStep();
+    const device = await startAppAtPlaceStep();
     const { photo } = await savePhoto(device);
 
     expect(photo.methodId).toBe('low_level_platform');
@@ -193,14 +194,14 @@ describe('Save', () => {
   });
 
   it('stores one photo on a double tap', async () => {
-    const device = await startAtPlaceStep();
-    await doubleTap('Save');
+    const device = await startAppAtPlaceStep();
+    await doubleTapButton('Save');
 
     expect((await getOnlyRecord(device)).photos).toHaveLength(1);
   });
 
   it('keeps the work and leaves no new file after a failed write', async () => {
-    const device = await startAtPlaceStep();
+    const device = await startAppAtPlaceStep();
     await pinchOutline(0.94);
     jest.spyOn(device.stores.jobStore, 'savePhoto').mockRejectedValueOnce(new Error('disk full'));
     await pressButton('Save');
@@ -211,7 +212,7 @@ describe('Save', () => {
   });
 
   it('stores no row and reports no success when the copy is empty', async () => {
-    const device = await startAtPlaceStep();
+    const device = await startAppAtPlaceStep();
     const { files } = device.services;
     files.importFile = (_, fileName) => files.writeBytes(fileName, new Uint8Array());
 

@@ -6,12 +6,9 @@ import {
   startAppStore,
   type TestApp,
 } from '../../../test/support/app-store-driver';
-import {
-  createBackupBytes,
-  createSampleDevice,
-  TASK_OPTIONS,
-} from '../../../test/support/backup-device';
-import { TEST_TIME } from '../../../test/support/builders';
+import { createBackupBytes, TASK_OPTIONS } from '../../../test/support/backup-driver';
+import { createSampleDevice } from '../../../test/support/sql-device';
+import { TEST_TIME } from '../../../test/support/time-constants';
 
 let app: TestApp;
 
@@ -19,7 +16,7 @@ beforeEach(async () => {
   app = await startAppStore();
 });
 
-async function restoreBytes(bytes: Uint8Array) {
+async function runRestoreActions(bytes: Uint8Array) {
   app.device.backupFiles.setNextPickedFile(bytes);
   const plan = await app.actions.planRestore(TASK_OPTIONS);
   return app.actions.restoreRecords(plan!, TASK_OPTIONS);
@@ -50,13 +47,13 @@ describe('restoreRecords', () => {
   });
 
   it('resolves with the summary', async () => {
-    expect(await restoreBytes(sampleBackupBytes)).toMatchObject({ addedJobCount: 5 });
+    expect(await runRestoreActions(sampleBackupBytes)).toMatchObject({ addedJobCount: 5 });
   });
 
   it('publishes the restored settings beside the local ones', async () => {
     await app.actions.saveSettings({ appearance: 'System' });
 
-    await restoreBytes(sampleBackupBytes);
+    await runRestoreActions(sampleBackupBytes);
 
     expect(app.state.getState().settings).toMatchObject({
       appearance: 'System',
@@ -67,7 +64,7 @@ describe('restoreRecords', () => {
   it('publishes the restored figures beside the local ones', async () => {
     await app.actions.saveEquipment('podium_step', OWN_PODIUM);
 
-    await restoreBytes(sampleBackupBytes);
+    await runRestoreActions(sampleBackupBytes);
 
     const { methods } = app.state.getState();
     expect(getMethod(methods, 'boom_lift').maxHeight_m).toBe(26);
@@ -77,13 +74,13 @@ describe('restoreRecords', () => {
   it('returns the active Ready job to Draft when its method gains figures', async () => {
     await createReadyJob(app, { methodId: 'boom_lift', height_m: 22, pad_mm: 900 });
 
-    await restoreBytes(sampleBackupBytes);
+    await runRestoreActions(sampleBackupBytes);
 
     expect(app.state.getState().activeRecord?.job.status).toBe('Draft');
   });
 
   it('increments dataVersion', async () => {
-    await restoreBytes(sampleBackupBytes);
+    await runRestoreActions(sampleBackupBytes);
 
     expect(app.state.getState().dataVersion).toBe(1);
   });

@@ -1,12 +1,13 @@
 import {
   createInspectedJob,
   createReadyJob,
+  getStoredRecord,
   getStoredStatus,
-  HOUR_MS,
   startAppStore,
   type TestApp,
 } from '../../../test/support/app-store-driver';
 import { buildJobInput } from '../../../test/support/builders';
+import { HOUR_MS } from '../../../test/support/time-constants';
 
 let app: TestApp;
 
@@ -25,7 +26,7 @@ it('stores the figures of the pad on the applied surface', async () => {
 
   await applyPad(jobId, 800, 'trench_edge');
 
-  expect((await app.actions.loadRecord(jobId)).groundChecks).toMatchObject([
+  expect((await getStoredRecord(app, jobId)).groundChecks).toMatchObject([
     {
       surfaceId: 'trench_edge',
       legLoad_kN: expect.closeTo(14.76),
@@ -64,7 +65,7 @@ it('returns a Ready job to Draft when surfaceId changes, even if the pad suffice
 
   await applyPad(jobId, 900, 'tarmac');
 
-  expect((await app.actions.loadRecord(jobId)).job).toMatchObject({
+  expect((await getStoredRecord(app, jobId)).job).toMatchObject({
     surfaceId: 'tarmac',
     status: 'Draft',
   });
@@ -90,9 +91,9 @@ it('counts the last applied pad when the clock was set backwards', async () => {
 
 it.each([-50, 99, 5001, NaN])('rejects and stores nothing when pad_mm is %d', async (pad_mm) => {
   const jobId = await createReadyJob(app);
-  const record = await app.actions.loadRecord(jobId);
+  const record = await getStoredRecord(app, jobId);
 
   await expect(applyPad(jobId, pad_mm, 'turf')).rejects.toThrow('pad_mm');
 
-  expect(await app.actions.loadRecord(jobId)).toEqual(record);
+  expect(await getStoredRecord(app, jobId)).toEqual(record);
 });

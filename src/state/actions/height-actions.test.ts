@@ -1,5 +1,6 @@
 import {
   createReadyJob,
+  getStoredRecord,
   startAppStore,
   type TestApp,
 } from '../../../test/support/app-store-driver';
@@ -11,7 +12,7 @@ beforeEach(async () => {
 });
 
 async function getStoredHeight(jobId: string) {
-  return (await app.actions.loadRecord(jobId)).job.height_m;
+  return (await getStoredRecord(app, jobId)).job.height_m;
 }
 
 it('previews a height without storing it', async () => {

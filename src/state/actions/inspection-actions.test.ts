@@ -1,16 +1,17 @@
 import { getChecklist } from '@/domain/catalogue';
 
 import {
-  answerChecklist,
   createInspectedJob,
   createReadyJob,
+  getStoredRecord,
   getStoredStatus,
-  HOUR_MS,
+  openAnsweredDraft,
   startAppStore,
   submitChecklist,
   type TestApp,
 } from '../../../test/support/app-store-driver';
 import { buildJobInput } from '../../../test/support/builders';
+import { HOUR_MS } from '../../../test/support/time-constants';
 
 let app: TestApp;
 
@@ -31,7 +32,7 @@ describe('submitInspection', () => {
 
       await submitChecklist(app, jobId, { firstValue });
 
-      expect(await app.actions.loadRecord(jobId)).toMatchObject({
+      expect(await getStoredRecord(app, jobId)).toMatchObject({
         job: { status },
         inspections: [{ result, height_m: 2.8 }],
       });
@@ -60,7 +61,7 @@ describe('submitInspection', () => {
 
       await submitChecklist(app, jobId, { methodId: 'step_ladder', firstValue });
 
-      expect((await app.actions.loadRecord(jobId)).job).toMatchObject({
+      expect((await getStoredRecord(app, jobId)).job).toMatchObject({
         chosenMethodId: 'podium_step',
         status: 'Ready',
       });
@@ -73,7 +74,7 @@ describe('submitInspection', () => {
     await submitChecklist(app, jobId, { firstValue: 'Fail' });
     await submitChecklist(app, jobId);
 
-    expect(await app.actions.loadRecord(jobId)).toMatchObject({
+    expect(await getStoredRecord(app, jobId)).toMatchObject({
       job: { status: 'Ready' },
       inspections: [{ result: 'Pass' }, { result: 'Fail' }, { result: 'Pass' }],
     });
@@ -112,7 +113,7 @@ describe('submitInspection', () => {
 
   it('rejects a Pass of a tower whose height changed after the answers', async () => {
     const jobId = await app.actions.createJob(buildJobInput({ height_m: 5 }));
-    const draft = await answerChecklist(app, jobId, { methodId: 'tower_narrow' });
+    const draft = await openAnsweredDraft(app, jobId, { methodId: 'tower_narrow' });
     await app.actions.updateJob(jobId, { height_m: 6 });
 
     await expect(app.actions.submitInspection(draft)).rejects.toMatchObject({
@@ -121,7 +122,7 @@ describe('submitInspection', () => {
   });
 
   it('stores a Fail whose answers have expired', async () => {
-    const draft = await answerChecklist(app, await createReadyJob(app), { firstValue: 'Fail' });
+    const draft = await openAnsweredDraft(app, await createReadyJob(app), { firstValue: 'Fail' });
     app.device.now += 13 * HOUR_MS;
 
     expect(await app.actions.submitInspection(draft)).toMatchObject({ result: 'Fail' });
@@ -136,7 +137,7 @@ describe('submitInspection', () => {
       const jobId = await app.actions.createJob(buildJobInput());
       app.device.now = Date.parse('2027-03-24T09:00:00Z');
       await app.actions.saveInspectionDraft(
-        await answerChecklist(app, jobId, { methodId, otherValue: null }),
+        await openAnsweredDraft(app, jobId, { methodId, otherValue: null }),
       );
       app.device.now += 2 * HOUR_MS;
 
@@ -155,14 +156,14 @@ describe('submitInspection', () => {
     await app.actions.saveSettings({ inspector: nextInspector });
     await submitChecklist(app, jobId);
 
-    expect((await app.actions.loadRecord(jobId)).inspections).toMatchObject([
+    expect((await getStoredRecord(app, jobId)).inspections).toMatchObject([
       { inspector },
       { inspector: nextInspector },
     ]);
   });
 
   it('stores the wording of every item', async () => {
-    const { inspections } = await app.actions.loadRecord(await createReadyJob(app));
+    const { inspections } = await getStoredRecord(app, await createReadyJob(app));
 
     expect(inspections[0]?.answers).toMatchObject(
       getChecklist('podium').map(({ id, text }) => ({ itemId: id, text })),
@@ -181,7 +182,7 @@ describe('saveCorrectiveActions', () => {
 
     await app.actions.saveCorrectiveActions(failedInspection, correctiveActions);
 
-    expect((await app.actions.loadRecord(jobId)).inspections).toEqual([
+    expect((await getStoredRecord(app, jobId)).inspections).toEqual([
       { ...failedInspection, ...correctiveActions },
       passedInspection,
     ]);

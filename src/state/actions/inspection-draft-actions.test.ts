@@ -1,12 +1,13 @@
 import {
-  answerChecklist,
-  HOUR_MS,
+  getStoredRecord,
+  openAnsweredDraft,
   OWN_PODIUM,
   startAppStore,
   submitChecklist,
   type TestApp,
 } from '../../../test/support/app-store-driver';
 import { buildJobInput } from '../../../test/support/builders';
+import { HOUR_MS } from '../../../test/support/time-constants';
 
 let app: TestApp;
 let jobId: string;
@@ -16,8 +17,8 @@ beforeEach(async () => {
   jobId = await app.actions.createJob(buildJobInput());
 });
 
-async function saveAnswers(options?: Parameters<typeof answerChecklist>[2]) {
-  const draft = await answerChecklist(app, jobId, options);
+async function saveAnswers(options?: Parameters<typeof openAnsweredDraft>[2]) {
+  const draft = await openAnsweredDraft(app, jobId, options);
   await app.actions.saveInspectionDraft(draft);
   return draft;
 }
@@ -33,7 +34,7 @@ it('opens with no item answered', async () => {
 it('stores nothing on opening', async () => {
   await openPodiumDraft();
 
-  expect((await app.actions.loadRecord(jobId)).inspectionDrafts).toEqual([]);
+  expect((await getStoredRecord(app, jobId)).inspectionDrafts).toEqual([]);
 });
 
 it('opens with no item answered after the draft was submitted', async () => {
@@ -70,7 +71,7 @@ it('keeps the active record equal to the stored one when the older of two drafts
 
   await saveAnswers();
 
-  expect(app.state.getState().activeRecord).toEqual(await app.actions.loadRecord(jobId));
+  expect(app.state.getState().activeRecord).toEqual(await getStoredRecord(app, jobId));
 });
 
 it.each([

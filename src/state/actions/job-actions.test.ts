@@ -3,19 +3,19 @@ import type { JobInput } from '@/domain/record-types';
 import { CAMERA_PHOTO_URI } from '../../../test/fakes/fake-device';
 import {
   addPhoto,
-  buildPhotoTarget,
   CARD_URI,
   createReadyJob,
   createTaggedJob,
+  getStoredRecord,
   getStoredStatus,
-  HOUR_MS,
   listFileNames,
   startAppStore,
   submitChecklist,
   type TestApp,
 } from '../../../test/support/app-store-driver';
-import { buildJob, buildJobInput } from '../../../test/support/builders';
+import { buildJob, buildJobInput, buildPhotoTarget } from '../../../test/support/builders';
 import { listStoredRecords } from '../../../test/support/stored-records';
+import { HOUR_MS } from '../../../test/support/time-constants';
 
 let app: TestApp;
 
@@ -29,7 +29,7 @@ describe('createJob', () => {
   it('stores a Draft with no chosen method', async () => {
     const jobId = await app.actions.createJob(buildJobInput());
 
-    expect((await app.actions.loadRecord(jobId)).job).toMatchObject({
+    expect((await getStoredRecord(app, jobId)).job).toMatchObject({
       ...buildJobInput(),
       status: 'Draft',
       chosenMethodId: null,
@@ -76,7 +76,7 @@ describe('updateJob', () => {
 
       await app.actions.updateJob(jobId, changes);
 
-      expect((await app.actions.loadRecord(jobId)).job).toMatchObject({
+      expect((await getStoredRecord(app, jobId)).job).toMatchObject({
         ...changes,
         status: 'Ready',
       });
@@ -86,14 +86,14 @@ describe('updateJob', () => {
 
   it('changes nothing when the input differs only in the order of hazards', async () => {
     const jobId = await createReadyJob(app, { hazards: ['confined_space', 'public_area'] });
-    const record = await app.actions.loadRecord(jobId);
+    const record = await getStoredRecord(app, jobId);
 
     await app.actions.updateJob(
       jobId,
       buildJobInput({ hazards: ['public_area', 'confined_space'] }),
     );
 
-    expect(await app.actions.loadRecord(jobId)).toEqual(record);
+    expect(await getStoredRecord(app, jobId)).toEqual(record);
   });
 
   it('leaves the active record unchanged when another job is edited', async () => {
@@ -113,7 +113,7 @@ describe('selectMethod', () => {
 
     await app.actions.selectMethod(jobId, 'podium_step');
 
-    expect((await app.actions.loadRecord(jobId)).job).toMatchObject({
+    expect((await getStoredRecord(app, jobId)).job).toMatchObject({
       chosenMethodId: 'podium_step',
       status: 'Draft',
     });
@@ -222,7 +222,7 @@ describe('duplicateJob', () => {
 
     const copyId = await app.actions.duplicateJob(jobId);
 
-    expect((await app.actions.loadRecord(copyId)).job.previousJobId).toBeNull();
+    expect((await getStoredRecord(app, copyId)).job.previousJobId).toBeNull();
   });
 });
 

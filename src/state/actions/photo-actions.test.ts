@@ -3,14 +3,15 @@ import { MAX_PHOTO_COUNT } from '@/domain/photo';
 import { CAMERA_PHOTO_URI } from '../../../test/fakes/fake-device';
 import {
   addPhoto,
-  buildPhotoTarget,
   createReadyJob,
-  HOUR_MS,
+  getStoredRecord,
   listFileNames,
   PHOTO_CAPTURE,
   startAppStore,
   type TestApp,
 } from '../../../test/support/app-store-driver';
+import { buildPhotoTarget } from '../../../test/support/builders';
+import { HOUR_MS } from '../../../test/support/time-constants';
 
 let app: TestApp;
 let jobId: string;
@@ -27,7 +28,7 @@ async function addMissingPhoto() {
 }
 
 async function listStoredPhotos() {
-  return (await app.actions.loadRecord(jobId)).photos;
+  return (await getStoredRecord(app, jobId)).photos;
 }
 
 describe('savePhoto', () => {
@@ -43,7 +44,7 @@ describe('savePhoto', () => {
   it('keeps the choice and status when the photo is of another method', async () => {
     await addPhoto(app, jobId, { methodId: 'step_ladder' });
 
-    expect((await app.actions.loadRecord(jobId)).job).toMatchObject({
+    expect((await getStoredRecord(app, jobId)).job).toMatchObject({
       chosenMethodId: 'podium_step',
       status: 'Ready',
     });
@@ -92,7 +93,7 @@ describe('savePhoto with replacedPhotoId', () => {
 
     await addPhoto(app, jobId, { replacedPhotoId: id });
 
-    expect(await app.actions.loadRecord(jobId)).toEqual({
+    expect(await getStoredRecord(app, jobId)).toEqual({
       ...record,
       photos: [expect.objectContaining({ id, isAddedAfterTagging: true })],
     });

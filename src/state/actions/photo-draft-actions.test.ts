@@ -3,14 +3,13 @@ import type { PhotoTarget } from '@/domain/record-types';
 import { CAMERA_PHOTO_URI } from '../../../test/fakes/fake-device';
 import {
   addPhoto,
-  buildPhotoTarget,
   createReadyJob,
   listFileNames,
   OWN_PODIUM,
   startAppStore,
   type TestApp,
 } from '../../../test/support/app-store-driver';
-import { buildJobInput } from '../../../test/support/builders';
+import { buildJobInput, buildPhotoTarget } from '../../../test/support/builders';
 
 const PENDING_PHOTO_URI = 'file:///cache/pending.heic';
 

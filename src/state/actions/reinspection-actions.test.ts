@@ -4,13 +4,14 @@ import {
   CARD_URI,
   createReadyJob,
   createTaggedJob,
+  getStoredRecord,
   getStoredTag,
-  HOUR_MS,
   startAppStore,
   submitChecklist,
   type TestApp,
 } from '../../../test/support/app-store-driver';
 import { buildJobInput } from '../../../test/support/builders';
+import { HOUR_MS } from '../../../test/support/time-constants';
 
 let app: TestApp;
 let taggedJobId: string;
@@ -107,12 +108,12 @@ describe('the previous tag', () => {
   });
 
   it('changes only outside its snapshot when the Draft is finalised', async () => {
-    const record = await app.actions.loadRecord(taggedJobId);
+    const record = await getStoredRecord(app, taggedJobId);
     const jobId = await startDraft();
 
     await passAndFinalise(jobId);
 
-    expect(await app.actions.loadRecord(taggedJobId)).toEqual({
+    expect(await getStoredRecord(app, taggedJobId)).toEqual({
       ...record,
       tag: {
         ...record.tag,

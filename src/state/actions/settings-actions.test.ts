@@ -1,11 +1,12 @@
 import { getMethod } from '@/domain/catalogue';
 
 import {
-  answerChecklist,
   createInspectedJob,
   createReadyJob,
   createTaggedJob,
+  getStoredRecord,
   getStoredStatus,
+  openAnsweredDraft,
   OWN_PODIUM,
   startAppStore,
   submitChecklist,
@@ -128,7 +129,7 @@ describe.each([
   });
 
   it('voids answers that are not submitted yet', async () => {
-    const draft = await answerChecklist(app, await createReadyJob(app));
+    const draft = await openAnsweredDraft(app, await createReadyJob(app));
 
     await changeFigures();
 
@@ -147,10 +148,10 @@ describe.each([
   });
 
   it('alters no Tagged job', async () => {
-    const record = await app.actions.loadRecord(await createTaggedJob(app));
+    const record = await getStoredRecord(app, await createTaggedJob(app));
 
     await changeFigures();
 
-    expect(await app.actions.loadRecord(record.job.id)).toEqual(record);
+    expect(await getStoredRecord(app, record.job.id)).toEqual(record);
   });
 });

@@ -1,18 +1,19 @@
 import { formatInspectionResult } from '@/domain/inspection';
 
 import {
-  answerChecklist,
   CARD_URI,
   createReadyJob,
   createTaggedJob,
+  getStoredRecord,
   getStoredTag,
-  HOUR_MS,
   listFileNames,
+  openAnsweredDraft,
   startAppStore,
   submitChecklist,
   type TestApp,
 } from '../../../test/support/app-store-driver';
-import { buildInspection, buildJob, TEST_TIME } from '../../../test/support/builders';
+import { buildInspection, buildJob } from '../../../test/support/builders';
+import { HOUR_MS, TEST_TIME } from '../../../test/support/time-constants';
 
 let app: TestApp;
 
@@ -26,7 +27,7 @@ describe('finaliseJob', () => {
 
     await app.actions.finaliseJob(jobId);
 
-    expect(await app.actions.loadRecord(jobId)).toMatchObject({
+    expect(await getStoredRecord(app, jobId)).toMatchObject({
       job: { status: 'Tagged' },
       tag: {
         exportedAt: null,
@@ -83,7 +84,7 @@ describe('finaliseJob', () => {
 
     await app.actions.finaliseJob(job.id);
 
-    expect(await app.actions.loadRecord(job.id)).toMatchObject({
+    expect(await getStoredRecord(app, job.id)).toMatchObject({
       inspections: [{ answers }],
       tag: { setDownSnapshot: { inspection: { answers } } },
     });
@@ -97,8 +98,9 @@ describe('finaliseJob', () => {
   });
 
   it('rejects a job stored as Ready whose method is NotSuitable', async () => {
-    const { job } = await app.actions.loadRecord(await createReadyJob(app));
+    const { job } = await getStoredRecord(app, await createReadyJob(app));
     await app.device.stores.jobStore.saveJob({ ...job, height_m: 9 });
+    app = await startAppStore(app.device);
 
     await expect(app.actions.finaliseJob(job.id)).rejects.toMatchObject({ code: 'JobNotReady' });
   });
@@ -106,7 +108,7 @@ describe('finaliseJob', () => {
   it('rejects while a Fail answer is saved but not submitted', async () => {
     const jobId = await createReadyJob(app);
     await app.actions.saveInspectionDraft(
-      await answerChecklist(app, jobId, { firstValue: 'Fail', otherValue: null }),
+      await openAnsweredDraft(app, jobId, { firstValue: 'Fail', otherValue: null }),
     );
 
     await expect(app.actions.finaliseJob(jobId)).rejects.toMatchObject({ code: 'JobNotReady' });
@@ -129,7 +131,7 @@ describe('finaliseJob', () => {
 
       await expect(app.actions.finaliseJob(jobId)).rejects.toMatchObject({ code: 'JobNotReady' });
 
-      expect(await app.actions.loadRecord(jobId)).toMatchObject({
+      expect(await getStoredRecord(app, jobId)).toMatchObject({
         job: { status: 'Draft' },
         tag: null,
       });
@@ -149,12 +151,12 @@ describe('exportTag', () => {
 
   it('changes only exportedAt and imageFileName', async () => {
     const jobId = await createTaggedJob(app);
-    const record = await app.actions.loadRecord(jobId);
+    const record = await getStoredRecord(app, jobId);
     app.device.now += HOUR_MS;
 
     await app.actions.exportTag(jobId, CARD_URI);
 
-    expect(await app.actions.loadRecord(jobId)).toEqual({
+    expect(await getStoredRecord(app, jobId)).toEqual({
       ...record,
       tag: { ...record.tag, exportedAt: app.device.now, imageFileName: expect.any(String) },
     });

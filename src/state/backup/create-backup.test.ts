@@ -2,14 +2,13 @@ import { BACKUP_LIMITS } from './backup-limits';
 import { createBackup } from './create-backup';
 import {
   createBackupBytes,
-  createDevice,
-  createSampleDevice,
   createCountdownSignal,
-  restoreBytes,
+  restoreFromBytes,
   TASK_OPTIONS,
-} from '../../../test/support/backup-device';
-import { TEST_TIME } from '../../../test/support/builders';
+} from '../../../test/support/backup-driver';
 import { runWithFault } from '../../../test/support/fault-injection';
+import { createSampleDevice, createSqlDevice } from '../../../test/support/sql-device';
+import { TEST_TIME } from '../../../test/support/time-constants';
 
 it('shares one file named after the local time', async () => {
   const device = await createSampleDevice();
@@ -46,15 +45,15 @@ it('writes a restorable file when a photo is missing', async () => {
   const source = await createSampleDevice();
   await source.services.files.deleteFile('boom-photo.jpg');
 
-  const summary = await restoreBytes(await createDevice(), await createBackupBytes(source));
+  const summary = await restoreFromBytes(await createSqlDevice(), await createBackupBytes(source));
 
   expect(summary).toMatchObject({ addedJobCount: 5, restoredPhotoCount: 1 });
 });
 
 it('writes a restorable file when there are no records', async () => {
-  const device = await createDevice();
+  const device = await createSqlDevice();
 
-  expect(await restoreBytes(device, await createBackupBytes(device))).toMatchObject({
+  expect(await restoreFromBytes(device, await createBackupBytes(device))).toMatchObject({
     hasChanges: false,
   });
 });

@@ -6,12 +6,11 @@ import { BACKUP_LIMITS } from './backup-limits';
 import { createFakeBackupFiles } from '../../../test/fakes/fake-backup-files';
 import {
   createBackupBytes,
-  createDevice,
-  createSampleDevice,
   readDevice,
-  restoreBytes,
+  restoreFromBytes,
   TASK_OPTIONS,
-} from '../../../test/support/backup-device';
+} from '../../../test/support/backup-driver';
+import { createSampleDevice, createSqlDevice } from '../../../test/support/sql-device';
 import { createSqlJsDatabase } from '../../../test/support/sql-js';
 
 let backupBytes: Uint8Array;
@@ -41,10 +40,10 @@ function flipBit(byteIndex: number) {
 }
 
 async function expectRefusal(bytes: Uint8Array, code: BackupErrorCode) {
-  const device = await createDevice();
+  const device = await createSqlDevice();
   const expected = await readDevice(device);
 
-  await expect(restoreBytes(device, bytes)).rejects.toMatchObject({ code });
+  await expect(restoreFromBytes(device, bytes)).rejects.toMatchObject({ code });
 
   expect(await readDevice(device)).toEqual(expected);
   expect(device.backupFiles.countOpenFiles()).toBe(0);
@@ -54,7 +53,9 @@ async function expectRefusal(bytes: Uint8Array, code: BackupErrorCode) {
 it('accepts a valid edit with a valid checksum', async () => {
   const bytes = await editBackup("update jobs set site_label = 'Edited'");
 
-  expect(await restoreBytes(await createDevice(), bytes)).toMatchObject({ addedJobCount: 5 });
+  expect(await restoreFromBytes(await createSqlDevice(), bytes)).toMatchObject({
+    addedJobCount: 5,
+  });
 });
 
 describe('Damaged', () => {

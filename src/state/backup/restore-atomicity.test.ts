@@ -5,16 +5,15 @@ import type { TaskOptions } from './backup-task';
 import { applyRestore } from './restore-backup';
 import {
   createBackupBytes,
-  createDevice,
-  createSampleDevice,
   createCountdownSignal,
-  planBytes,
+  planRestoreFromBytes,
   readDevice,
-  restoreBytes,
+  restoreFromBytes,
   TASK_OPTIONS,
-} from '../../../test/support/backup-device';
+} from '../../../test/support/backup-driver';
 import { buildJob, buildPhoto } from '../../../test/support/builders';
 import { runWithFault } from '../../../test/support/fault-injection';
+import { createSampleDevice, createSqlDevice } from '../../../test/support/sql-device';
 
 let backupBytes: Uint8Array;
 let stateBefore: unknown;
@@ -22,7 +21,7 @@ let stateAfter: unknown;
 
 /** Has an older copy of one of the backup's jobs, with a photo that the backup replaces. */
 async function createTargetDevice() {
-  const device = await createDevice();
+  const device = await createSqlDevice();
   await device.stores.jobStore.createJob({ job: buildJob({ id: 'draft', updatedAt: 1 }) });
   await device.services.files.writeBytes('old.jpg', Uint8Array.of(1));
   await device.stores.jobStore.savePhoto(
@@ -39,7 +38,7 @@ beforeAll(async () => {
   backupBytes = await createBackupBytes(await createSampleDevice());
   const device = await createTargetDevice();
   stateBefore = await readDevice(device);
-  await restoreBytes(device, backupBytes);
+  await restoreFromBytes(device, backupBytes);
   stateAfter = await readDevice(device);
 });
 
@@ -49,7 +48,7 @@ it.each(['error', 'kill'] as const)(
     const outcomes = new Set<string>();
     for (let index = 0; ; index++) {
       const device = await createTargetDevice();
-      const plan = await planBytes(device, backupBytes);
+      const plan = await planRestoreFromBytes(device, backupBytes);
 
       const { error, failedOperation } = await runWithFault(
         device,
@@ -70,7 +69,7 @@ it.each(['error', 'kill'] as const)(
 it('changes nothing when cancelled at any step', async () => {
   for (let checkCount = 0; ; checkCount++) {
     const device = await createTargetDevice();
-    const plan = await planBytes(device, backupBytes);
+    const plan = await planRestoreFromBytes(device, backupBytes);
 
     const result = await applyRestore(device, plan, {
       ...TASK_OPTIONS,
@@ -89,7 +88,9 @@ it('changes nothing when a file is truncated without an error', async () => {
   const { writeBytes } = device.services.files;
   device.services.files.writeBytes = (fileName, bytes) => writeBytes(fileName, bytes.slice(0, 9));
 
-  await expect(restoreBytes(device, backupBytes)).rejects.toMatchObject({ code: 'RestoreFailed' });
+  await expect(restoreFromBytes(device, backupBytes)).rejects.toMatchObject({
+    code: 'RestoreFailed',
+  });
   expect(await readDevice(device)).toEqual(stateBefore);
 });
 
@@ -97,7 +98,9 @@ it('changes nothing when the disk fills during the transaction', async () => {
   const device = await createTargetDevice();
   device.sqlite.run('pragma max_page_count = 1');
 
-  await expect(restoreBytes(device, backupBytes)).rejects.toMatchObject({ code: 'RestoreFailed' });
+  await expect(restoreFromBytes(device, backupBytes)).rejects.toMatchObject({
+    code: 'RestoreFailed',
+  });
   expect(await readDevice(device)).toEqual(stateBefore);
 });
 
@@ -107,7 +110,7 @@ it('rejects instead of overwriting an edit made while files were copied', async 
   const options = runBeforeCommit(() => device.stores.jobStore.saveJob(job));
 
   await expect(
-    applyRestore(device, await planBytes(device, backupBytes), options),
+    applyRestore(device, await planRestoreFromBytes(device, backupBytes), options),
   ).rejects.toThrow();
   expect((await device.stores.jobStore.getJob('draft'))?.job).toEqual(job);
 });
@@ -117,7 +120,7 @@ it('changes nothing when another action deletes the pending files', async () => 
   const options = runBeforeCommit(() => deletePendingFiles(device));
 
   await expect(
-    applyRestore(device, await planBytes(device, backupBytes), options),
+    applyRestore(device, await planRestoreFromBytes(device, backupBytes), options),
   ).rejects.toThrow();
   expect(await readDevice(device)).toEqual(stateBefore);
 });

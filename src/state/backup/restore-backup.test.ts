@@ -2,14 +2,14 @@ import { applyRestore, discardRestore, planRestore } from './restore-backup';
 import { createSampleFile } from '../../../test/fixtures/sample-data';
 import {
   createBackupBytes,
-  createDevice,
-  createSampleDevice,
-  planBytes,
+  planRestoreFromBytes,
   readDevice,
-  restoreBytes,
+  restoreFromBytes,
   TASK_OPTIONS,
-} from '../../../test/support/backup-device';
-import { buildInspection, buildJob, TEST_TIME } from '../../../test/support/builders';
+} from '../../../test/support/backup-driver';
+import { buildInspection, buildJob } from '../../../test/support/builders';
+import { createSampleDevice, createSqlDevice } from '../../../test/support/sql-device';
+import { TEST_TIME } from '../../../test/support/time-constants';
 
 let backupBytes: Uint8Array;
 
@@ -19,18 +19,18 @@ beforeAll(async () => {
 
 describe('planRestore', () => {
   it('resolves with null when the picker is cancelled', async () => {
-    expect(await planRestore(await createDevice(), TASK_OPTIONS)).toBeNull();
+    expect(await planRestore(await createSqlDevice(), TASK_OPTIONS)).toBeNull();
   });
 
   it('counts the changes', async () => {
-    const device = await createDevice();
+    const device = await createSqlDevice();
     await device.stores.jobStore.saveJob(buildJob({ id: 'ready', updatedAt: 1 }));
     await device.stores.jobStore.saveInspection({
       job: buildJob({ height_m: 2, chosenMethodId: 'hop_up', status: 'Ready' }),
       inspection: buildInspection({ methodId: 'hop_up' }),
     });
 
-    expect((await planBytes(device, backupBytes)).summary).toEqual({
+    expect((await planRestoreFromBytes(device, backupBytes)).summary).toEqual({
       backupCreatedAt: TEST_TIME,
       backupJobCount: 5,
       addedJobCount: 4,
@@ -44,10 +44,10 @@ describe('planRestore', () => {
   });
 
   it('leaves no change and no open file when the plan is discarded', async () => {
-    const device = await createDevice();
+    const device = await createSqlDevice();
     const expected = await readDevice(device);
 
-    await discardRestore(await planBytes(device, backupBytes));
+    await discardRestore(await planRestoreFromBytes(device, backupBytes));
 
     expect(await readDevice(device)).toEqual(expected);
     expect(device.backupFiles.countOpenFiles()).toBe(0);
@@ -56,10 +56,10 @@ describe('planRestore', () => {
 
 describe('applyRestore', () => {
   it('reproduces the records and their files on an empty phone', async () => {
-    const device = await createDevice();
+    const device = await createSqlDevice();
     const { userData, files } = await readDevice(await createSampleDevice());
 
-    await restoreBytes(device, backupBytes);
+    await restoreFromBytes(device, backupBytes);
 
     const restored = await readDevice(device);
     expect(restored.userData).toEqual(userData);
@@ -67,11 +67,11 @@ describe('applyRestore', () => {
   });
 
   it('changes nothing the second time', async () => {
-    const device = await createDevice();
-    await restoreBytes(device, backupBytes);
+    const device = await createSqlDevice();
+    await restoreFromBytes(device, backupBytes);
     const expected = await readDevice(device);
 
-    expect(await restoreBytes(device, backupBytes)).toMatchObject({ hasChanges: false });
+    expect(await restoreFromBytes(device, backupBytes)).toMatchObject({ hasChanges: false });
     expect(await readDevice(device)).toEqual(expected);
   });
 
@@ -79,7 +79,7 @@ describe('applyRestore', () => {
     const device = await createSampleDevice();
     await device.services.files.deleteFile('boom-photo.jpg');
 
-    expect(await restoreBytes(device, backupBytes)).toMatchObject({
+    expect(await restoreFromBytes(device, backupBytes)).toMatchObject({
       updatedJobCount: 0,
       restoredPhotoCount: 1,
     });
@@ -89,11 +89,11 @@ describe('applyRestore', () => {
   });
 
   it('rewrites a partial file that is pending deletion', async () => {
-    const device = await createDevice();
+    const device = await createSqlDevice();
     await device.stores.jobStore.addPendingDeletions(['boom-photo.jpg']);
     await device.services.files.writeBytes('boom-photo.jpg', Uint8Array.of(1));
 
-    await restoreBytes(device, backupBytes);
+    await restoreFromBytes(device, backupBytes);
 
     expect(await device.services.files.readBytes('boom-photo.jpg')).toEqual(
       createSampleFile('boom-photo.jpg'),
@@ -101,8 +101,8 @@ describe('applyRestore', () => {
   });
 
   it('keeps an edit made after the plan', async () => {
-    const device = await createDevice();
-    const plan = await planBytes(device, backupBytes);
+    const device = await createSqlDevice();
+    const plan = await planRestoreFromBytes(device, backupBytes);
     await device.stores.jobStore.saveJob(
       buildJob({ id: 'ready', siteLabel: 'Edited', updatedAt: TEST_TIME + 1 }),
     );

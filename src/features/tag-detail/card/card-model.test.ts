@@ -6,21 +6,21 @@ import {
   buildInspectedRecord,
   buildSelectedRecord,
   buildTaggedRecord,
-  EXPIRED_RULES,
+  EXPIRED_RULE_CONTEXT,
   FAILED_OUTCOME,
-  RULES,
+  RULE_CONTEXT,
   SUPERSEDED_OUTCOME,
-} from '../../../../test/support/job-records';
+} from '../../../../test/support/record-presets';
 
 const BOOM_JOB = { chosenMethodId: 'boom_lift', height_m: 22 } as const;
 const OWN_BOOM_RULES = {
-  ...RULES,
+  ...RULE_CONTEXT,
   methods: resolveMethods([
     { methodId: 'boom_lift', revisionId: 'revision-1', equipment: buildOwnEquipment() },
   ]),
 };
 
-function getRows(record, rules = RULES) {
+function getRows(record, rules = RULE_CONTEXT) {
   return Object.fromEntries(createCardModel(record, rules).rows);
 }
 
@@ -32,14 +32,27 @@ describe('state', () => {
     ['DoNotUse', 'a failed Draft', buildInspectedRecord({ inspection: { result: 'Fail' } })],
     ['Go', 'a Ready job', buildInspectedRecord()],
   ])('is %s, with no reference, for %s', (state, _, record) => {
-    expect(createCardModel(record, RULES)).toMatchObject({ state, reference: 'Not finalised' });
+    expect(createCardModel(record, RULE_CONTEXT)).toMatchObject({
+      state,
+      reference: 'Not finalised',
+    });
   });
 
   it.each([
-    ['Go', '', null, RULES],
-    ['Expired', 'Ran out Sat 9 Jan 2027, 21:42. Inspect again before use.', null, EXPIRED_RULES],
-    ['Superseded', 'Replaced by a new tag on Sat 9 Jan 2027, 10:42.', SUPERSEDED_OUTCOME, RULES],
-    ['DoNotUse', 'Failed re-inspection on Sat 9 Jan 2027, 10:42.', FAILED_OUTCOME, RULES],
+    ['Go', '', null, RULE_CONTEXT],
+    [
+      'Expired',
+      'Ran out Sat 9 Jan 2027, 21:42. Inspect again before use.',
+      null,
+      EXPIRED_RULE_CONTEXT,
+    ],
+    [
+      'Superseded',
+      'Replaced by a new tag on Sat 9 Jan 2027, 10:42.',
+      SUPERSEDED_OUTCOME,
+      RULE_CONTEXT,
+    ],
+    ['DoNotUse', 'Failed re-inspection on Sat 9 Jan 2027, 10:42.', FAILED_OUTCOME, RULE_CONTEXT],
   ])('is %s with the detail %p for a tag', (state, stateDetail, reinspectionOutcome, rules) => {
     const model = createCardModel(buildTaggedRecord({ tag: { reinspectionOutcome } }), rules);
     expect(model).toMatchObject({ state, stateDetail, reference: '7A2F-91CD' });
@@ -111,5 +124,5 @@ describe('rows', () => {
 
 it('leaves a tag unchanged when the method’s figures change', () => {
   const record = buildTaggedRecord({ ...BOOM_JOB, pad_mm: 700 });
-  expect(createCardModel(record, OWN_BOOM_RULES)).toEqual(createCardModel(record, RULES));
+  expect(createCardModel(record, OWN_BOOM_RULES)).toEqual(createCardModel(record, RULE_CONTEXT));
 });

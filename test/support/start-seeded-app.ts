@@ -1,8 +1,9 @@
+import { listRecordFileNames } from '@/db/file-references';
 import type { EquipmentRecord, Job, JobRecord } from '@/domain/record-types';
 
 import { buildInspection, buildJob, buildRecord, buildTag } from './builders';
-import { createDeviceWithRecords } from './record-screens';
 import { startApp } from './start-app';
+import { createFakeDevice } from '../fakes/fake-device';
 
 interface JobSeed extends Partial<Omit<JobRecord, 'job'>> {
   job?: Partial<Job>;
@@ -21,8 +22,32 @@ export const TAGGED_JOB = {
   tag: buildTag(),
 } satisfies JobSeed;
 
+/** A device that holds `records` and their files, and has no active job. */
+export async function createDeviceWithRecords(...records: JobRecord[]) {
+  const device = createFakeDevice();
+  await device.stores.bulkStore.saveRecords({
+    records,
+    equipmentRecords: [],
+    settings: {},
+    writtenFileNames: [],
+  });
+  for (const fileName of records.flatMap(listRecordFileNames)) {
+    device.fileContents.set(fileName, Uint8Array.of(1));
+  }
+  return device;
+}
+
+export async function startAppWithRecords(url: string, ...records: JobRecord[]) {
+  return startApp({ device: await createDeviceWithRecords(...records), url });
+}
+
 /** Starts the app at `url` with one stored, active job: `buildJob(job)`. */
-export async function startWithJob({ job, equipmentRecord, url, ...childRecords }: JobSeed = {}) {
+export async function startAppWithJob({
+  job,
+  equipmentRecord,
+  url,
+  ...childRecords
+}: JobSeed = {}) {
   const record = buildRecord({ job: buildJob(job), ...childRecords });
   const device = await createDeviceWithRecords(record);
   await device.stores.settingsStore.saveActiveJobId(record.job.id);

@@ -1,52 +1,19 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { router } from 'expo-router';
 
 import { convertHeightToY } from '@/features/set-down/chart/chart-scale';
 
+import { fireGesture, pressButton, selectRadio } from './input-events';
+import { getButton, getRadio, listRankedRows, RANKED_ROW_LABEL } from './screen-queries';
 import { waitUntilIdle } from './start-app';
 
-type Name = string | RegExp;
-
-export function getButton(name: Name) {
-  return screen.getByRole('button', { name });
-}
-
-export function queryButton(name: Name) {
-  return screen.queryByRole('button', { name });
-}
-
-export async function pressButton(name: Name) {
-  fireEvent.press(getButton(name));
-  await waitUntilIdle();
-}
-
-export async function selectRadio(name: Name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await waitUntilIdle();
-}
-
-/** Replaces the field's text and leaves it focused. */
-export async function typeText(label: Name, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+export async function openUrl(url: string) {
+  act(() => router.navigate(url));
   await waitUntilIdle();
 }
 
 export async function openTab(title: string) {
   fireEvent.press(screen.getByLabelText(`${title} tab`));
-  await waitUntilIdle();
-}
-
-/** Sends one whole gesture: it begins at the first event, and moves through the others. */
-export async function fireGesture(testId: string, [first, ...moves]: Record<string, number>[]) {
-  await act(async () => {
-    fireGestureHandler(getByGestureTestId(testId), [
-      { state: State.BEGAN, ...first },
-      { state: State.ACTIVE, ...first },
-      ...moves,
-      { state: State.END, ...(moves.at(-1) ?? first) },
-    ]);
-  });
   await waitUntilIdle();
 }
 
@@ -66,7 +33,7 @@ export async function fillJobForm({
 } = {}) {
   fireEvent.changeText(screen.getByLabelText('Site label'), label);
   fireEvent.changeText(screen.getByLabelText('Working height'), height);
-  fireEvent.press(screen.getByRole('radio', { name: duty }));
+  fireEvent.press(getRadio(duty));
   fireEvent.press(getButton(task));
   await selectRadio(ground);
 }
@@ -77,21 +44,9 @@ export async function createJob(details?: Parameters<typeof fillJobForm>[0]) {
   await pressButton('Save');
 }
 
-/** The visible rows of Set-Down, parsed from what a screen reader says. */
-export function listRankedRows() {
-  return screen.getAllByLabelText(/^Rank \d+,/).map((row) => {
-    const [rank, name, flag, ...details] = row.props.accessibilityLabel.split(', ');
-    return { rank: Number(rank.replace('Rank ', '')), name, flag, details: details.join(', ') };
-  });
-}
-
-export function getRankedRow(methodName: string) {
-  return listRankedRows().find(({ name }) => name === methodName);
-}
-
 export async function openMethod(methodName: string) {
   const index = listRankedRows().findIndex(({ name }) => name === methodName);
-  fireEvent.press(screen.getAllByLabelText(/^Rank \d+,/)[index]);
+  fireEvent.press(screen.getAllByLabelText(RANKED_ROW_LABEL)[index]);
   await waitUntilIdle();
 }
 

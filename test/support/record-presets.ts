@@ -11,21 +11,11 @@ import type {
 } from '@/domain/record-types';
 import { createTag } from '@/domain/tag';
 
-import {
-  buildGroundCheck,
-  buildInspection,
-  buildJob,
-  buildPhoto,
-  buildRecord,
-  TEST_TIME,
-} from './builders';
+import { buildGroundCheck, buildInspection, buildJob, buildPhoto, buildRecord } from './builders';
+import { EXPIRY_TIME, HOUR_MS, TEST_TIME } from './time-constants';
 
-export const HOUR_MS = 3_600_000;
-/** When an inspection made at `TEST_TIME` expires, unless it is a tower's. */
-export const EXPIRY_TIME = TEST_TIME + 12 * HOUR_MS;
-
-export const RULES = { methods: ACCESS_METHODS, now: TEST_TIME };
-export const EXPIRED_RULES = { methods: ACCESS_METHODS, now: EXPIRY_TIME };
+export const RULE_CONTEXT = { methods: ACCESS_METHODS, now: TEST_TIME };
+export const EXPIRED_RULE_CONTEXT = { methods: ACCESS_METHODS, now: EXPIRY_TIME };
 
 export const SUPERSEDED_OUTCOME: ReinspectionOutcome = {
   result: 'Superseded',
@@ -92,7 +82,7 @@ export function buildInspectedRecord({
       ...inspection,
     }),
   ];
-  const job = evaluateStatus({ ...record, inspections }, { ...RULES, now: createdAt });
+  const job = evaluateStatus({ ...record, inspections }, { ...RULE_CONTEXT, now: createdAt });
   return { ...record, inspections, job };
 }
 
@@ -103,6 +93,9 @@ export function buildTaggedRecord({ tag, ...options }: RecordOptions = {}): JobR
   return {
     ...record,
     job: { ...job, status: 'Tagged' },
-    tag: { ...createTag(`7a2f91cd-${job.id}`, record, { ...RULES, now: job.createdAt }), ...tag },
+    tag: {
+      ...createTag(`7a2f91cd-${job.id}`, record, { ...RULE_CONTEXT, now: job.createdAt }),
+      ...tag,
+    },
   };
 }

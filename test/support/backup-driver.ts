@@ -4,18 +4,9 @@ import { createBackup } from '@/state/backup/create-backup';
 import { readUserData } from '@/state/backup/read-user-data';
 import { applyRestore, planRestore } from '@/state/backup/restore-backup';
 
-import { createSqlDevice, type SqlDevice } from './sql-device';
-import { saveSampleData } from '../fixtures/sample-data';
-
-export { createSqlDevice as createDevice };
+import type { SqlDevice } from './sql-device';
 
 export const TASK_OPTIONS: TaskOptions = { onProgress() {}, signal: { aborted: false } };
-
-export async function createSampleDevice() {
-  const device = await createSqlDevice();
-  await saveSampleData(device);
-  return device;
-}
 
 /** `userData` is what a restore transfers; the other values belong to one phone. */
 export async function readStores(stores: Stores) {
@@ -39,15 +30,16 @@ export async function createBackupBytes(device: SqlDevice) {
   return device.backupFiles.readFile(device.sharedFiles.at(-1)?.uri ?? '');
 }
 
-export async function planBytes(device: SqlDevice, bytes: Uint8Array) {
+export async function planRestoreFromBytes(device: SqlDevice, bytes: Uint8Array) {
   device.backupFiles.setNextPickedFile(bytes);
   const plan = await planRestore(device, TASK_OPTIONS);
   if (!plan) throw new Error('planRestore resolved with null for a picked file');
   return plan;
 }
 
-export async function restoreBytes(device: SqlDevice, bytes: Uint8Array) {
-  return (await applyRestore(device, await planBytes(device, bytes), TASK_OPTIONS)).summary;
+export async function restoreFromBytes(device: SqlDevice, bytes: Uint8Array) {
+  return (await applyRestore(device, await planRestoreFromBytes(device, bytes), TASK_OPTIONS))
+    .summary;
 }
 
 /** A signal that is aborted once it has been read `checkCount` times. */
