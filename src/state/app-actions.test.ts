@@ -92,5 +92,5 @@ it('resolves loadRecord while the queue is blocked', async () => {
   const jobId = await createReadyJob(app);
   await blockQueue();
 
-  expect((await getStoredRecord(app, jobId)).job.id).toBe(jobId);
+  expect((await app.actions.loadRecord(jobId)).job.id).toBe(jobId);
 });
