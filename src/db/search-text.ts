@@ -1,4 +1,5 @@
 import { ACCESS_METHODS } from '@/domain/catalogue';
+import { compactEquipmentId } from '@/domain/equipment-history';
 import type { JobRecord } from '@/domain/record-types';
 import { formatTagReference } from '@/domain/tag';
 
@@ -29,7 +30,7 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   '—': '-',
 };
 
-function normaliseText(text: string): string {
+function foldSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -39,7 +40,7 @@ function normaliseText(text: string): string {
 
 /** A job matches when each term is a substring of its `createSearchText`. */
 export function parseSearchTerms(searchText: string): string[] {
-  return normaliseText(searchText)
+  return foldSearchText(searchText)
     .split(/\s+/)
     .filter((term) => term !== '');
 }
@@ -51,11 +52,11 @@ export function createSearchText({ job, inspections, tag }: JobRecord): string {
     job.clientName,
     job.siteAddress,
     ACCESS_METHODS.find((method) => method.id === job.chosenMethodId)?.name,
-    ...inspections.map((inspection) => inspection.equipmentId),
+    ...inspections.flatMap(({ equipmentId }) => [equipmentId, compactEquipmentId(equipmentId)]),
     taggedMethod?.name,
     taggedMethod?.ownEquipment?.name,
     taggedMethod?.ownEquipment?.equipmentId,
     tag && formatTagReference(tag.id),
   ]);
-  return normaliseText([...fields].filter(Boolean).join(' '));
+  return foldSearchText([...fields].filter(Boolean).join(' '));
 }

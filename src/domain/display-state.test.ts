@@ -23,7 +23,7 @@ const unsubmittedFailRecord = {
 describe('getDisplayState', () => {
   it.each([
     [null, null, 'a job with no method', buildRecord()],
-    ['Go', 'Go', 'an uninspected Go method', buildSelectedRecord()],
+    [null, null, 'an uninspected Go method', buildSelectedRecord()],
     ['Go', 'Expired', 'a Ready job', buildInspectedRecord()],
     [
       'NotSuitable',
@@ -40,8 +40,8 @@ describe('getDisplayState', () => {
       { ...unsubmittedFailRecord, job: buildSelectedRecord().job, inspections: [] },
     ],
     [
-      'Go',
-      'Go',
+      null,
+      null,
       'a Fail of another method',
       buildInspectedRecord({ inspection: { methodId: 'step_ladder', result: 'Fail' } }),
     ],

@@ -12,7 +12,7 @@ export function getTagDisplayState(tag: AccessTag, now: Timestamp): DisplayState
   return tagState === 'InDate' ? tag.verdictSnapshot.flag : tagState;
 }
 
-/** null until a method is chosen. */
+/** null for a Draft with nothing against it: Go and Check would read as permission to climb. */
 export function getDisplayState(
   record: JobRecord,
   { methods, now }: RuleContext,
@@ -25,7 +25,9 @@ export function getDisplayState(
   const inspectionState = getInspectionState(record, method, now);
   if (inspectionState === 'Failed' || inspectionState === 'FailNotSubmitted') return 'DoNotUse';
   const { flag } = evaluateMethod(method, record);
-  return inspectionState === 'Expired' && flag !== 'NotSuitable' ? 'Expired' : flag;
+  if (flag === 'NotSuitable') return flag;
+  if (inspectionState === 'Expired') return 'Expired';
+  return job.status === 'Draft' ? null : flag;
 }
 
 /** 'Go' only while a passed `inspection` permits use; 'Expired' once it has stopped counting. */

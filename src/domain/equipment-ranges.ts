@@ -11,7 +11,7 @@ export interface EquipmentRanges {
 
 type Limits = [min: number, max: number];
 
-/** Wide enough for the models on hire, narrow enough to catch a wrong unit or a dropped digit. */
+/** Wide enough for the models on hire, narrow enough to catch a figure in the wrong unit. */
 // prettier-ignore
 const PLAUSIBLE_LIMITS: Record<MethodId, [height_m: Limits, mass_kg: Limits, load_kg: Limits, width_m: Limits, length_m: Limits]> = {
   step_ladder:           [[2, 6],    [2, 50],       [90, 200],   [0.3, 1.5], [0.4, 3]],
@@ -28,18 +28,18 @@ const PLAUSIBLE_LIMITS: Record<MethodId, [height_m: Limits, mass_kg: Limits, loa
   boom_lift:             [[8, 60],   [700, 35000],  [100, 700],  [0.7, 6],   [1.5, 15]],
 };
 
-function toRange([min, max]: Limits): Range {
+function createRange([min, max]: Limits): Range {
   return { min, max };
 }
 
 export function getEquipmentRanges(methodId: MethodId): EquipmentRanges {
   const [height_m, mass_kg, load_kg, width_m, length_m] = PLAUSIBLE_LIMITS[methodId];
   return {
-    maxHeight_m: toRange(height_m),
-    selfMass_kg: toRange(mass_kg),
-    maxLoad_kg: toRange(load_kg),
-    baseWidth_m: toRange(width_m),
-    baseLength_m: toRange(length_m),
+    maxHeight_m: createRange(height_m),
+    selfMass_kg: createRange(mass_kg),
+    maxLoad_kg: createRange(load_kg),
+    baseWidth_m: createRange(width_m),
+    baseLength_m: createRange(length_m),
   };
 }
 

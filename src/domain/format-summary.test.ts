@@ -1,4 +1,4 @@
-import { ACCESS_METHODS } from './catalogue';
+import { ACCESS_METHODS, getMethod } from './catalogue';
 import {
   formatFailedAnswer,
   formatFigureSource,
@@ -6,6 +6,8 @@ import {
   formatInspector,
   formatLimits,
 } from './format-summary';
+import { resolveMethods } from './own-equipment';
+import { buildOwnEquipment } from '../../test/support/builders';
 
 const [METHOD] = ACCESS_METHODS;
 
@@ -45,4 +47,10 @@ it.each([
 ])('formatFailedAnswer returns %p for the note %p', (expected, note) => {
   const answer = { itemId: 'podium_gate', text: 'The gate shuts', value: 'Fail', note } as const;
   expect(formatFailedAnswer(answer)).toBe(expected);
+});
+
+it('prints no wind limit for an indoors-only lift', () => {
+  const equipment = buildOwnEquipment({ maxOutdoorHeight_m: 0 });
+  const methods = resolveMethods([{ methodId: 'boom_lift', revisionId: 'revision-1', equipment }]);
+  expect(formatLimits(getMethod(methods, 'boom_lift'))).toBe('230 kg · indoors only, no wind');
 });

@@ -4,10 +4,9 @@ import { TYPICAL_FIGURES_NOTICE } from './labels';
 import type { InspectionAnswer, Inspector } from './record-types';
 
 export function formatLimits({ maxLoad_kg, maxWindSpeed_mps }: AccessMethod): string {
-  return joinParts([
-    formatMass(maxLoad_kg),
-    maxWindSpeed_mps !== null && `wind ${maxWindSpeed_mps} m/s`,
-  ]);
+  const windLimit =
+    maxWindSpeed_mps === 0 ? 'indoors only, no wind' : `wind ${maxWindSpeed_mps} m/s`;
+  return joinParts([formatMass(maxLoad_kg), maxWindSpeed_mps !== null && windLimit]);
 }
 
 export function formatFigureSource({ ownEquipment }: AccessMethod): string {

@@ -18,10 +18,9 @@ export function getHeightLimit(method: AccessMethod, isIndoors: boolean): number
 
 /** `method` with `maxHeight_m` lowered to the limit in force, so that nothing is drawn above it. */
 export function applyHeightLimit(method: AccessMethod, isIndoors: boolean): AccessMethod {
-  return {
-    ...method,
-    maxHeight_m: Math.max(method.minHeight_m, getHeightLimit(method, isIndoors)),
-  };
+  const heightLimit_m = getHeightLimit(method, isIndoors);
+  // An indoors-only lift has no outdoor height to draw.
+  return heightLimit_m === 0 ? method : { ...method, maxHeight_m: heightLimit_m };
 }
 
 /** Distance from the wall to a leaning ladder's feet; null for free-standing equipment. */
@@ -33,11 +32,12 @@ export function calculateStandoff(method: AccessMethod, height_m: number): numbe
 export function calculateTowerRatio(
   method: AccessMethod,
   job: { height_m: number; isIndoors: boolean },
-): { ratio: number; ratioLimit: number } | null {
+): { ratio: number; ratioLimit: number; smallerSide_m: number } | null {
   if (method.baseRatioMax === null) return null;
   const smallerSide_m = Math.min(method.footprint_m.w, method.footprint_m.d);
   return {
     ratio: calculatePlatformHeight(job.height_m) / smallerSide_m,
+    smallerSide_m,
     ratioLimit: method.baseRatioMax + (job.isIndoors ? INDOOR_RATIO_ALLOWANCE : 0),
   };
 }

@@ -31,7 +31,7 @@ function isPadOverloaded(method: AccessMethod, bearing: GroundBearing): boolean 
   return bearing.result === 'NotSuitable' || (hasPlateWheelLoad && isPeakOverloaded(bearing));
 }
 
-function requestPads({ recommendedPad_mm }: GroundBearing): Finding {
+function createPadsNeededFinding({ recommendedPad_mm }: GroundBearing): Finding {
   return createFinding(
     'Check',
     `Needs ${recommendedPad_mm} mm pads`,
@@ -95,7 +95,7 @@ export function assessGround(input: {
   const bearing = calculateGroundBearing({ method, allowable_tm2, pad_mm: chosenPad_mm ?? 0 });
   const isAwaitingPads = chosenPad_mm === null && isPadOverloaded(method, bearing);
   const padFindings = isAwaitingPads
-    ? [requestPads(bearing)]
+    ? [createPadsNeededFinding(bearing)]
     : [checkPadResult(bearing), checkPeakLoad(method, bearing), checkPadStiffness(bearing)];
   const findings = collectFindings([
     checkTravelBearing(method, allowable_tm2),

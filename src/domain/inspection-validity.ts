@@ -27,8 +27,12 @@ export function calculateValidUntil(
   return validUntil.getTime();
 }
 
-export function hasExpired(validUntil: Timestamp, now: Timestamp): boolean {
-  return now >= validUntil;
+/** Also true when the clock has been set back to before `startedAt`, which leaves the age unknown. */
+export function hasExpired(
+  period: { startedAt: Timestamp; validUntil: Timestamp },
+  now: Timestamp,
+): boolean {
+  return now >= period.validUntil || period.startedAt - now > CLOCK_TOLERANCE_MS;
 }
 
 export function findOutdatedReason(
@@ -39,9 +43,7 @@ export function findOutdatedReason(
   // A tower at another height is another build.
   if (method.class === 'tower' && inspection.height_m !== job.height_m) return 'HeightChanged';
   if (inspection.figuresRevisionId !== (method.figuresRevisionId ?? null)) return 'FiguresChanged';
-  // The clock has been set back, so the inspection's age is unknown.
-  const isInFuture = inspection.startedAt - now > CLOCK_TOLERANCE_MS;
-  return isInFuture || hasExpired(inspection.validUntil, now) ? 'Expired' : null;
+  return hasExpired(inspection, now) ? 'Expired' : null;
 }
 
 /** The latest inspection of `method` counts. A Fail never becomes outdated. */

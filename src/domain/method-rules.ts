@@ -109,8 +109,8 @@ export function checkTowerRatio(method: AccessMethod, job: JobConditions): Findi
     flag: 'Check',
     reason: 'outriggers required',
     advice:
-      `The platform height is over ${formatNumber(tower.ratioLimit)} times the base width. ` +
-      'Fit them as the maker’s manual says.',
+      `The platform height is over ${formatNumber(tower.ratioLimit)} times its ` +
+      `${formatExactMetres(tower.smallerSide_m)} width. Fit them as the maker’s manual says.`,
   };
 }
 

@@ -16,6 +16,7 @@ function applyOwnEquipment(typical: AccessMethod, equipment: OwnEquipment): Acce
     ...typical,
     ...figures,
     maxOutdoorHeight_m: getOutdoorLimit(typical, equipment),
+    maxWindSpeed_mps: equipment.maxOutdoorHeight_m === 0 ? 0 : typical.maxWindSpeed_mps,
     outline: {
       ...typical.outline,
       w_m: equipment.footprint_m.d,

@@ -2,14 +2,14 @@ import type { Range } from './arithmetic';
 
 // All coordinates are pixels of the stored photo, so that results do not depend on the screen.
 
-export interface Point {
+export interface PhotoPoint {
   x: number;
   y: number;
 }
 
 export interface ReferenceLine {
-  start: Point;
-  end: Point;
+  start: PhotoPoint;
+  end: PhotoPoint;
 }
 
 export interface PhotoSize {

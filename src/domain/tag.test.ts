@@ -74,6 +74,7 @@ describe('getTagState', () => {
   it.each([
     ['InDate', SHIFT_MS - 1, null],
     ['Expired', SHIFT_MS, null],
+    ['Expired', -SHIFT_MS, null],
     ['Superseded', 0, { result: 'Superseded' }],
     ['Superseded', SHIFT_MS, { result: 'Superseded' }],
     ['DoNotUse', 0, { result: 'DoNotUse' }],

@@ -32,7 +32,9 @@ export function createTag(id: string, record: JobRecord, context: RuleContext): 
 
 export function getTagState(tag: AccessTag, now: Timestamp): TagState {
   if (tag.reinspectionOutcome) return tag.reinspectionOutcome.result;
-  return hasExpired(tag.validUntil, now) ? 'Expired' : 'InDate';
+  return hasExpired({ startedAt: tag.finalisedAt, validUntil: tag.validUntil }, now)
+    ? 'Expired'
+    : 'InDate';
 }
 
 /** The reference printed on a card or report: the first 32 bits of a UUID, as "7A2F-91CD". */

@@ -1,4 +1,5 @@
 import { backUpRecords, restoreRecords } from './actions/backup-actions';
+import { saveEquipment } from './actions/equipment-actions';
 import { applyGroundCheck } from './actions/ground-actions';
 import { commitHeight, previewHeight } from './actions/height-actions';
 import { saveCorrectiveActions, submitInspection } from './actions/inspection-actions';
@@ -21,7 +22,7 @@ import {
   savePhotoTarget,
 } from './actions/photo-draft-actions';
 import { startReinspection } from './actions/reinspection-actions';
-import { saveEquipment, saveSettings } from './actions/settings-actions';
+import { saveSettings } from './actions/settings-actions';
 import { exportTag, finaliseJob } from './actions/tag-actions';
 import type { ActionContext } from './app-state';
 import { planRestore } from './backup/restore-backup';
@@ -31,7 +32,6 @@ import { loadRecord } from './record-access';
 const SERIAL_ACTIONS = {
   activateJob,
   applyGroundCheck,
-  commitHeight,
   confirmSetDown,
   createJob,
   deleteJob,
@@ -42,6 +42,7 @@ const SERIAL_ACTIONS = {
   finaliseJob,
   importPhotoSource,
   openInspection,
+  openJob: loadRecord,
   openPhotoDraft,
   recoverPhotoDraft,
   restoreRecords,
@@ -76,7 +77,9 @@ type OmitContext<T> = T extends (context: ActionContext, ...args: infer Args) =>
   ? (...args: Args) => Result
   : never;
 
-export type AppActions = BoundActions<typeof SERIAL_ACTIONS & typeof IMMEDIATE_ACTIONS>;
+export type AppActions = BoundActions<typeof SERIAL_ACTIONS & typeof IMMEDIATE_ACTIONS> & {
+  commitHeight: () => Promise<void>;
+};
 
 function bindActions<Actions extends Record<string, Action>>(
   actions: Actions,
@@ -92,14 +95,16 @@ function bindActions<Actions extends Record<string, Action>>(
 export function createAppActions(context: ActionContext): AppActions {
   let queueTail: Promise<unknown> = Promise.resolve();
 
-  function enqueueAction(action: Action, args: never[]): Promise<unknown> {
-    const result = queueTail.then(() => action(context, ...args));
+  /** Saves a height that is still being typed first, so that `task` does not see the old one. */
+  function enqueueTask<Result>(task: () => Result): Promise<Result> {
+    const result = queueTail.then(() => commitHeight(context)).then(task);
     queueTail = Promise.allSettled([result]);
     return result;
   }
 
   return {
-    ...bindActions(SERIAL_ACTIONS, enqueueAction),
+    ...bindActions(SERIAL_ACTIONS, (action, args) => enqueueTask(() => action(context, ...args))),
     ...bindActions(IMMEDIATE_ACTIONS, (action, args) => action(context, ...args)),
+    commitHeight: () => enqueueTask(() => undefined),
   };
 }

@@ -35,8 +35,8 @@ export async function storeFilesWithRow(
   try {
     for (const { sourceUri, fileName } of files) {
       await context.services.files.importFile(sourceUri, fileName);
-      const byteCount = await context.services.files.getSize(fileName);
-      if (byteCount === 0) throw new Error(`copy of ${sourceUri} to ${fileName} is empty`);
+      const size_bytes = await context.services.files.getSize(fileName);
+      if (size_bytes === 0) throw new Error(`copy of ${sourceUri} to ${fileName} is empty`);
     }
     await saveRow();
   } finally {

@@ -43,6 +43,7 @@ export const READ_ONLY_ACTION_NAMES: (keyof AppActions)[] = [
   'listMissingPhotoIds',
   'loadRecord',
   'openInspection',
+  'openJob',
   'openPhotoDraft',
   'planRestore',
   'previewHeight',

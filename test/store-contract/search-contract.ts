@@ -33,7 +33,7 @@ export function describeSearchContract(openStores: () => Promise<Stores>) {
     expect(await findJobIds(store, { searchText })).toEqual(['job-1']);
   });
 
-  it.each(['acme', 'mill lane', 'podium', 'ps-204'])(
+  it.each(['acme', 'mill lane', 'podium', 'ps-204', 'ps204'])(
     'finds a job by %j, outside its label',
     async (searchText) => {
       await store.saveInspection({

@@ -7,6 +7,7 @@ import {
   formatUtilisation,
 } from '@/domain/format';
 import { GO_UTILISATION_PCT, GRAVITY_MPS2 } from '@/domain/ground-bearing';
+import { HAZARD_LABELS } from '@/domain/labels';
 import type { SetDownSummary } from '@/domain/record-types';
 
 export type WorkingRow = [quantity: string, working: string, result: string];
@@ -45,6 +46,7 @@ export function listGroundWorking(summary: SetDownSummary): WorkingRow[] {
     formatPressure(bearing.pressure_tm2),
     formatPressure(bearing.allowable_tm2),
   ];
+  const isLowered = summary.hazardNames.includes(HAZARD_LABELS.soft_ground);
   const ladenMass = formatMass(bearing.ladenMass_kg);
   const area = formatArea(bearing.contactArea_m2);
   return [
@@ -64,7 +66,11 @@ export function listGroundWorking(summary: SetDownSummary): WorkingRow[] {
       area,
     ],
     ['Contact pressure', `${formatDividend(bearing.legLoad_t)} ÷ ${area}`, pressure],
-    ['Allowable pressure', `${surfaceName}, allowing for the job’s hazards`, allowable],
+    [
+      'Allowable pressure',
+      isLowered ? `${surfaceName}, with the soft ground hazard` : surfaceName,
+      allowable,
+    ],
     [
       'Utilisation',
       `${formatDecimal(bearing.pressure_tm2, 4)} t/m² ÷ ${allowable}, rounded up`,

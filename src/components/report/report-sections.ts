@@ -37,7 +37,7 @@ function renderFlag(flag: Flag): Html {
   return html`<strong class="${flag}">${FLAG_LABELS[flag]}</strong>`;
 }
 
-function listRisks({ summary, inspection }: ReportSubject): string[] {
+function listRisks({ summary, inspection, laterFailures }: ReportSubject): string[] {
   const risks = [
     ...listAnswers(inspection, 'Fail').map(formatFailedAnswer),
     ...summary.verdict.findings
@@ -45,7 +45,10 @@ function listRisks({ summary, inspection }: ReportSubject): string[] {
       .map(formatFinding),
     ...summary.warnings,
   ];
-  return risks.length > 0 ? risks : ['None found'];
+  if (risks.length > 0) return risks;
+  return [
+    laterFailures.length > 0 ? 'None at the time. See the later failure above.' : 'None found',
+  ];
 }
 
 function formatValidity({ state, inspection }: ReportSubject): string {

@@ -17,6 +17,7 @@ import { ApplyFooter } from './ApplyFooter';
 import { GroundResult } from './GroundResult';
 import { GroundSelectors } from './GroundSelectors';
 import { PadCard } from './PadCard';
+import { UnsuitableMethodNotice } from './UnsuitableMethodNotice';
 
 interface GroundCalculatorProps {
   /** null: there is no job to apply the result to. */
@@ -70,6 +71,7 @@ export function GroundCalculator({
           if (nextSelection.methodId !== methodId) setEditedPadText(null);
         }}
       />
+      {record && <UnsuitableMethodNotice record={record} method={method} />}
       <PadCard
         text={padText}
         pad={pad}

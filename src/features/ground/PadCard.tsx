@@ -6,7 +6,6 @@ import { Chip } from '@/components/ui/Chip';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { QuantityInput } from '@/components/ui/QuantityInput';
 import { Stepper } from '@/components/ui/Stepper';
-import { Text } from '@/components/ui/Text';
 import type { ParseResult } from '@/domain/number-input';
 import { stepPad } from '@/domain/pad-choice';
 
@@ -28,17 +27,13 @@ export function PadCard({ text, pad, recommendedPad_mm, onChangeText }: PadCardP
   return (
     <Card className="gap-2.5 p-3.5">
       <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text variant="caption" tone="muted">
-            Square pad
-          </Text>
-          <QuantityInput
-            label="Pad size in millimetres"
-            unit="mm"
-            value={text}
-            onChangeText={onChangeText}
-          />
-        </View>
+        <QuantityInput
+          caption="Square pad"
+          label="Pad size in millimetres"
+          unit="mm"
+          value={text}
+          onChangeText={onChangeText}
+        />
         <Stepper
           quantityName="pad size"
           onStep={(direction) =>

@@ -3,9 +3,7 @@ import { useCallback, useRef, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { Field } from '@/components/ui/Field';
 import { InfoIcon } from '@/components/ui/icons';
-import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, type ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -14,7 +12,6 @@ import { getChecklist, getMethod } from '@/domain/catalogue';
 import { findSubmitBlocker, isAnswerAllowed } from '@/domain/inspection-draft';
 import type { OutdatedReason } from '@/domain/inspection-validity';
 import { RuleError } from '@/domain/rule-error';
-import { MAX_EQUIPMENT_ID_LENGTH } from '@/domain/text-input';
 import { getInspectionResultRoute } from '@/lib/routes';
 import { useServices } from '@/lib/services-context';
 import { useCommand } from '@/lib/use-command';
@@ -23,6 +20,7 @@ import { useActions, useAppState } from '@/state/hooks/use-app-store';
 
 import { AnswerProgress } from './AnswerProgress';
 import { ChecklistItemCard } from './ChecklistItemCard';
+import { EquipmentIdField } from './EquipmentIdField';
 import { SubmitStatus } from './SubmitStatus';
 import { useInspectionDraft } from './use-inspection-draft';
 
@@ -100,17 +98,11 @@ export function Checklist({ inspection, onOutdated }: ChecklistProps): ReactNode
           message={`${OUTDATED_CAUSES[inspection.outdatedReason]}, so go through the list again. Notes and Fails are kept.`}
         />
       )}
-      <Field label="Equipment ID (optional)">
-        <Input
-          label="Equipment ID"
-          placeholder="Serial or fleet number"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={MAX_EQUIPMENT_ID_LENGTH}
-          value={draft.equipmentId}
-          onChangeText={editor.setEquipmentId}
-        />
-      </Field>
+      <EquipmentIdField
+        method={method}
+        value={draft.equipmentId}
+        onChange={editor.setEquipmentId}
+      />
       {items.map((item) => (
         <ChecklistItemCard
           key={item.id}

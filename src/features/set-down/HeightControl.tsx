@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { QuantityInput } from '@/components/ui/QuantityInput';
 import { Stepper } from '@/components/ui/Stepper';
-import { Text } from '@/components/ui/Text';
 import { formatDecimal } from '@/domain/format';
 import { parseHeightInput } from '@/domain/measurement-input';
 
@@ -56,19 +55,15 @@ export const HeightControl = memo(function HeightControl({
   return (
     <View className="gap-1 px-3.5 pt-3">
       <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text variant="caption" tone="muted">
-            Working height
-          </Text>
-          <QuantityInput
-            label="Working height in metres"
-            unit="m"
-            value={entry?.text ?? formatDecimal(height_m, 1)}
-            onChangeText={handleChangeText}
-            onBlur={handleBlur}
-            readOnly={isReadOnly}
-          />
-        </View>
+        <QuantityInput
+          caption="Working height"
+          label="Working height in metres"
+          unit="m"
+          value={entry?.text ?? formatDecimal(height_m, 1)}
+          onChangeText={handleChangeText}
+          onBlur={handleBlur}
+          readOnly={isReadOnly}
+        />
         {!isReadOnly && <Stepper quantityName="height" onStep={commitStep} />}
       </View>
       <ErrorText message={entry?.errorMessage} />

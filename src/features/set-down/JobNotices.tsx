@@ -1,8 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { ChecklistIcon, LockIcon, WarningIcon } from '@/components/ui/icons';
+import { RowsCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import {
+  ChecklistIcon,
+  ChevronRightIcon,
+  LockIcon,
+  ProhibitionIcon,
+  WarningIcon,
+} from '@/components/ui/icons';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ACCESS_METHODS, getChecklist, getMethod } from '@/domain/catalogue';
 import { listSiteWarnings } from '@/domain/hazard-rules';
@@ -14,18 +22,22 @@ function UnfinishedInspectionNotice({ draft }: { draft: InspectionDraft }): Reac
   const method = getMethod(ACCESS_METHODS, methodId);
   const answerCount = Object.keys(draft.values).length;
   if (answerCount === 0) return null;
+  const hasFail = Object.values(draft.values).includes('Fail');
   return (
-    <Notice
-      tone="accent"
-      icon={ChecklistIcon}
-      title="Inspection not finished"
-      message={`${method.name}: ${answerCount} of ${getChecklist(method.class).length} answered.`}
-    >
-      <Button
-        label="Carry on"
+    <RowsCard>
+      <ListRow
+        leading={
+          <Icon
+            icon={hasFail ? ProhibitionIcon : ChecklistIcon}
+            tone={hasFail ? 'danger' : 'accent'}
+          />
+        }
+        title={hasFail ? 'Do not use: an item failed' : 'Inspection not finished'}
+        description={`${method.name}: ${answerCount} of ${getChecklist(method.class).length} answered.`}
+        trailingIcon={ChevronRightIcon}
         onPress={() => router.navigate(getInspectionRoute({ jobId, methodId }))}
       />
-    </Notice>
+    </RowsCard>
   );
 }
 

@@ -76,15 +76,12 @@ export function NextStepBar({
 }): ReactNode {
   const { job } = record;
   const rules = useRuleContext();
-  const { commitHeight, confirmSetDown } = useActions();
-  const confirmCommand = useCommand(async () => {
-    await commitHeight();
-    await confirmSetDown(job.id);
-  });
+  const { confirmSetDown } = useActions();
+  const confirmCommand = useCommand(() => confirmSetDown(job.id));
 
   const [blocker] = listReadinessBlockers(record, rules);
   const { isComplete, nextStep } = getJobProgress(record, methodId, rules);
-  const isUnusable = blocker === 'MethodNotSuitable' || blocker === 'InspectionFailed';
+  const isUnusable = blocker === 'MethodNotSuitable' || blocker?.startsWith('InspectionFail');
   const canConfirm = job.status === 'Draft' && blocker === undefined;
   const qualifiedMessage = canConfirm
     ? 'Its checks still hold. Confirm them to make it Ready.'

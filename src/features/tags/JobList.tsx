@@ -86,9 +86,11 @@ export function JobList({
     [methods, now],
   );
 
+  // Also brings a new job into view.
+  const newestListedAt = list.items[0]?.listedAt;
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list.criteria]);
+  }, [list.criteria, newestListedAt]);
 
   return (
     <FlashList

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ArrowDownIcon, ArrowLeftIcon, ArrowRightIcon, ArrowUpIcon } from '@/components/ui/icons';
-import type { Point } from '@/domain/photo-scale';
+import type { PhotoPoint } from '@/domain/photo-scale';
 
 const DIRECTIONS = [
   { name: 'left', icon: ArrowLeftIcon, x: -1, y: 0 },
@@ -14,7 +14,7 @@ const DIRECTIONS = [
 interface NudgeButtonsProps {
   /** Completes the buttons' labels, as in "Move outline left". */
   subjectName: string;
-  onNudge: (direction: Point) => void;
+  onNudge: (direction: PhotoPoint) => void;
 }
 
 export function NudgeButtons({ subjectName, onNudge }: NudgeButtonsProps): ReactNode {

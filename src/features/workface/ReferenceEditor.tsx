@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { PhotoSize, Point, ReferenceLine } from '@/domain/photo-scale';
+import type { PhotoSize, PhotoPoint, ReferenceLine } from '@/domain/photo-scale';
 
 import { moveLineEnd, startLineDrag, type LineDrag } from './line-drag';
 import { ReferenceMark } from './ReferenceMark';
@@ -29,15 +33,15 @@ export function ReferenceEditor({
 }: ReferenceEditorProps): ReactNode {
   const activeDrag = useSharedValue<LineDrag | null>(null);
 
-  function convertToPhotoPoint({ x, y }: Point): Point {
+  function convertToPhotoPoint({ x, y }: PanGestureHandlerEventPayload): PhotoPoint {
     return { x: x / displayScale, y: y / displayScale };
   }
 
-  function handleBegin(touch: Point): void {
+  function handleBegin(touch: PanGestureHandlerEventPayload): void {
     activeDrag.set(startLineDrag(line, convertToPhotoPoint(touch), HANDLE_RADIUS / displayScale));
   }
 
-  function handleUpdate(touch: Point): void {
+  function handleUpdate(touch: PanGestureHandlerEventPayload): void {
     const drag = activeDrag.get();
     if (drag) onChange(moveLineEnd(drag, convertToPhotoPoint(touch), photo), drag.movedEnd);
   }

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SwapIcon } from '@/components/ui/icons';
 import { Input } from '@/components/ui/Input';
 import { Screen } from '@/components/ui/Screen';
-import type { Point, ReferenceLine } from '@/domain/photo-scale';
+import type { PhotoPoint, ReferenceLine } from '@/domain/photo-scale';
 
 import { NudgeButtons } from './NudgeButtons';
 import { clampToPhoto, nudgePoint } from './overlay-geometry';
@@ -36,7 +36,7 @@ export function ScaleStep({ header, input, onChange, onNext }: ScaleStepProps): 
     onChange({ ...input, line: nextLine });
   }
 
-  function nudgeActiveEnd(direction: Point): void {
+  function nudgeActiveEnd(direction: PhotoPoint): void {
     const point = clampToPhoto(nudgePoint(line[activeEnd], direction, photo), photo);
     changeLine({ ...line, [activeEnd]: point }, activeEnd);
   }

@@ -1,4 +1,9 @@
-import { measureLine, type PhotoSize, type Point, type ReferenceLine } from '@/domain/photo-scale';
+import {
+  measureLine,
+  type PhotoSize,
+  type PhotoPoint,
+  type ReferenceLine,
+} from '@/domain/photo-scale';
 
 import { clampToPhoto } from './overlay-geometry';
 
@@ -7,12 +12,16 @@ import { clampToPhoto } from './overlay-geometry';
 export interface LineDrag {
   /** The line and the touch when the drag began. */
   line: ReferenceLine;
-  origin: Point;
+  origin: PhotoPoint;
   movedEnd: keyof ReferenceLine;
 }
 
 /** Takes the nearer end if it is within `handleRadius`, and otherwise begins a new line. */
-export function startLineDrag(line: ReferenceLine, origin: Point, handleRadius: number): LineDrag {
+export function startLineDrag(
+  line: ReferenceLine,
+  origin: PhotoPoint,
+  handleRadius: number,
+): LineDrag {
   const startDistance = measureLine({ start: line.start, end: origin });
   const endDistance = measureLine({ start: line.end, end: origin });
   if (Math.min(startDistance, endDistance) > handleRadius) {
@@ -24,7 +33,7 @@ export function startLineDrag(line: ReferenceLine, origin: Point, handleRadius: 
 /** Moves the end by as much as the touch has moved, so that the finger need not cover it. */
 export function moveLineEnd(
   { line, origin, movedEnd }: LineDrag,
-  touch: Point,
+  touch: PhotoPoint,
   photo: PhotoSize,
 ): ReferenceLine {
   const { x, y } = line[movedEnd];

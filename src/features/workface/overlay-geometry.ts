@@ -3,14 +3,14 @@ import { clampToRange, roundToDecimals } from '@/domain/arithmetic';
 import {
   OVERLAY_SCALE_RANGE,
   type PhotoSize,
-  type Point,
+  type PhotoPoint,
   type ReferenceLine,
 } from '@/domain/photo-scale';
 
 // Coordinates are in pixels of the photo.
 
 /** `x` and `y` locate the centre of the outline's base. */
-export interface OutlinePose extends Point {
+export interface OutlinePose extends PhotoPoint {
   scale: number;
 }
 
@@ -41,14 +41,14 @@ export function getInitialLine({ width_px, height_px }: PhotoSize): ReferenceLin
   };
 }
 
-export function clampToPhoto(point: Point, photo: PhotoSize): Point {
+export function clampToPhoto(point: PhotoPoint, photo: PhotoSize): PhotoPoint {
   return {
     x: clampToRange(point.x, { min: 0, max: photo.width_px }),
     y: clampToRange(point.y, { min: 0, max: photo.height_px }),
   };
 }
 
-export function nudgePoint(point: Point, direction: Point, photo: PhotoSize): Point {
+export function nudgePoint(point: PhotoPoint, direction: PhotoPoint, photo: PhotoSize): PhotoPoint {
   const distance = NUDGE_FRACTION * Math.max(photo.width_px, photo.height_px);
   return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
 }

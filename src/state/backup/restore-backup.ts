@@ -74,7 +74,7 @@ async function restoreFile(
   }
 }
 
-/** Copying files takes minutes. A write made meanwhile must be neither lost nor merged wrongly. */
+/** Copying files can take minutes. A write made meanwhile must be neither lost nor merged wrongly. */
 async function assertNoConcurrentWrite(stores: Stores, changes: RestoreChanges): Promise<void> {
   const jobIds = new Set(changes.changedData.records.map(({ job }) => job.id));
   const { records, equipmentRecords, settings } = changes.localData;

@@ -10,8 +10,8 @@ export function useJobRecord(jobId: string): Query<JobRecord> {
   return useFocusedQuery(useCallback(() => loadRecord(jobId), [loadRecord, jobId]));
 }
 
-/** The record as it was when the screen opened. */
+/** The record as it is once every queued change is saved. It does not follow later changes. */
 export function useInitialJobRecord(jobId: string): Query<JobRecord> {
-  const { loadRecord } = useActions();
-  return useInitialQuery(useCallback(() => loadRecord(jobId), [loadRecord, jobId]));
+  const { openJob } = useActions();
+  return useInitialQuery(useCallback(() => openJob(jobId), [openJob, jobId]));
 }

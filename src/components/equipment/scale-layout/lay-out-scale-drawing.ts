@@ -107,7 +107,7 @@ export function layOutScaleDrawing({
     equipmentLeft + equipmentWidth + wallWidth + gap,
   );
   const annotations = [
-    layOutBaseDimension(baseLength_m, isLeaning ? 'STANDOFF' : 'BASE', projection),
+    layOutBaseDimension(baseLength_m, isLeaning ? 'STANDOFF' : 'LONG', projection),
   ];
   if (method.pitch_deg !== null)
     annotations.push(layOutPitchArc(method.pitch_deg, baseLength_m, projection));

@@ -70,7 +70,9 @@ function listMethodRows(
     ['Equipment ID', inspection?.equipmentId ?? ''],
     ['Inspection', inspection ? formatInspectionResult(inspection) : 'Not done yet'],
     ['Inspected by', inspection ? formatInspector(inspection.inspector) : ''],
-    ['Valid until', inspection && hasValidity ? formatDateTime(inspection.validUntil) : ''],
+    hasValidity && inspection
+      ? ['Valid until', formatDateTime(inspection.validUntil)]
+      : ['Validity', inspection?.result === 'Pass' ? 'No longer valid' : ''],
   ];
 }
 
@@ -108,13 +110,12 @@ export function createCardModel(record: JobRecord, rules: RuleContext): CardMode
   const { job, tag } = record;
   const summary = getJobSummary(record, rules.methods);
   const state = getDisplayState(record, rules);
-  const isUncheckedDraft = job.status === 'Draft' && (state === 'Go' || state === 'Check');
   const methodRows = summary
     ? listMethodRows(summary, hasValidityPeriod(record, summary.method, rules))
     : [];
 
   return {
-    state: state === null || isUncheckedDraft ? 'Draft' : state,
+    state: state ?? 'Draft',
     reference: tag ? formatTagReference(tag.id) : 'Not finalised',
     method: summary?.method ?? null,
     stateDetail: tag ? describeTagState(tag, state) : '',
