@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+
+import { getChecklist } from '@/domain/catalogue';
+
+import { buildInspectionDraft } from '../../../test/support/builders';
+import { startAppWithJob } from '../../../test/support/start-seeded-app';
+
+it.each([
+  ['Pass', 'Inspection not finished'],
+  ['Fail', 'Do not use: an item failed'],
+] as const)('titles an unfinished inspection with a %s answer "%s"', async (value, expected) => {
+  const [{ id }] = getChecklist('podium');
+  await startAppWithJob({ inspectionDrafts: [buildInspectionDraft({ values: { [id]: value } })] });
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
