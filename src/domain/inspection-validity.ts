@@ -3,7 +3,13 @@ import { addHours } from 'date-fns/addHours';
 
 import type { AccessMethod, EquipmentClass } from './catalogue-types';
 import { findLatestForMethod } from './method-records';
-import type { Inspection, JobConditions, JobRecord, Timestamp } from './record-types';
+import type {
+  Inspection,
+  InspectionDraft,
+  JobConditions,
+  JobRecord,
+  Timestamp,
+} from './record-types';
 
 const TOWER_VALIDITY_DAYS = 7;
 const SHIFT_HOURS = 12;
@@ -46,6 +52,10 @@ export function findOutdatedReason(
   return hasExpired(inspection, now) ? 'Expired' : null;
 }
 
+export function hasFailedAnswer(draft: InspectionDraft): boolean {
+  return Object.values(draft.values).includes('Fail');
+}
+
 /** The latest inspection of `method` counts. A Fail never becomes outdated. */
 export function getInspectionState(
   record: JobRecord,
@@ -56,7 +66,7 @@ export function getInspectionState(
   if (inspection?.result === 'Fail') return 'Failed';
 
   const draft = findLatestForMethod(record.inspectionDrafts, method.id);
-  if (draft && Object.values(draft.values).includes('Fail')) return 'FailNotSubmitted';
+  if (draft && hasFailedAnswer(draft)) return 'FailNotSubmitted';
 
   if (inspection === null) return 'Missing';
   return findOutdatedReason(inspection, { method, job: record.job, now }) ?? 'Passed';

@@ -1,3 +1,4 @@
+import { listOpenFindings } from '@/domain/flags';
 import { formatFinding, formatMetres, joinParts } from '@/domain/format';
 import { formatDateTime } from '@/domain/format-date';
 import {
@@ -40,8 +41,8 @@ function renderFlag(flag: Flag): Html {
 function listRisks({ summary, inspection, laterFailures }: ReportSubject): string[] {
   const risks = [
     ...listAnswers(inspection, 'Fail').map(formatFailedAnswer),
-    ...summary.verdict.findings
-      .filter(({ flag, rule }) => flag !== 'Go' && rule !== 'inspection')
+    ...listOpenFindings(summary.verdict)
+      .filter(({ rule }) => rule !== 'inspection')
       .map(formatFinding),
     ...summary.warnings,
   ];

@@ -14,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ACCESS_METHODS, getChecklist, getMethod } from '@/domain/catalogue';
 import { listSiteWarnings } from '@/domain/hazard-rules';
+import { hasFailedAnswer } from '@/domain/inspection-validity';
 import type { InspectionDraft, JobRecord } from '@/domain/record-types';
 import { getInspectionRoute } from '@/lib/routes';
 
@@ -22,7 +23,7 @@ function UnfinishedInspectionNotice({ draft }: { draft: InspectionDraft }): Reac
   const method = getMethod(ACCESS_METHODS, methodId);
   const answerCount = Object.keys(draft.values).length;
   if (answerCount === 0) return null;
-  const hasFail = Object.values(draft.values).includes('Fail');
+  const hasFail = hasFailedAnswer(draft);
   return (
     <RowsCard>
       <ListRow

@@ -1,3 +1,4 @@
+import { clampToRange } from '@/domain/arithmetic';
 import type { AccessMethod, MethodId } from '@/domain/catalogue-types';
 import { calculateStandoff } from '@/domain/geometry';
 
@@ -69,7 +70,10 @@ function calculateBounds({ envelopes, solids, details, structure }: DrawingLayer
 /** Returns the true-scale side view of `method`, raised as near to `height_m` as it can go. */
 export function buildEquipmentDrawing(method: AccessMethod, height_m: number): EquipmentDrawing {
   // maxHeight_m is applied last: a user's own figure can be below the catalogue's minHeight_m.
-  const workingHeight_m = Math.min(Math.max(height_m, method.minHeight_m), method.maxHeight_m);
+  const workingHeight_m = clampToRange(height_m, {
+    min: method.minHeight_m,
+    max: method.maxHeight_m,
+  });
   const { parts, platformHeight_m } = ASSEMBLY_BUILDERS[method.id](method, workingHeight_m);
   const layers = mergeParts(parts);
   return {

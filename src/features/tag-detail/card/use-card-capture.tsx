@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useViewCapture } from '@/components/capture/use-view-capture';
+import { listMethodPhotos } from '@/domain/photo';
 import type { JobRecord } from '@/domain/record-types';
 import { useServices } from '@/lib/services-context';
 import { useActions, useAppState } from '@/state/hooks/use-app-store';
@@ -23,7 +24,7 @@ export function useCardCapture(): {
 
   async function captureCard(record: JobRecord): Promise<string> {
     const { job } = record;
-    const methodPhotos = record.photos.filter(({ methodId }) => methodId === job.chosenMethodId);
+    const methodPhotos = job.chosenMethodId ? listMethodPhotos(record, job.chosenMethodId) : [];
     const missingIds = await listMissingPhotoIds(methodPhotos);
     const existing = methodPhotos.filter(({ id }) => !missingIds.includes(id));
     const shown = existing.slice(-MAX_SHOWN_PHOTO_COUNT);
