@@ -138,6 +138,10 @@ const SELECTION_STATES: Record<string, ScreenState> = {
     prepare: (app) => app.getField('Pad size in millimetres').fill('42'),
     text: 'or 0 for no pad',
   },
+  'ground-unsuitable-method': {
+    url: `/ground?methodId=step_ladder&${SAMPLES}`,
+    text: 'Not for this job',
+  },
   'ground-method-picker': { url: '/ground', prepare: pressButtons(/^Method:/), text: 'Hop-up' },
   'ground-surface-change': {
     url: `/ground?${SAMPLES}`,
@@ -166,6 +170,19 @@ const CHECK_STATES: Record<string, ScreenState> = {
       await app.pressButton('Back');
     },
     text: 'Inspection not finished',
+  },
+  'inspection-unfinished-fail': {
+    url: `/inspection?${TOWER_JOB}`,
+    prepare: async (app) => {
+      await app.answerChecklist((index) => (index === 0 ? 'Fail' : null));
+      await app.pressButton('Back');
+    },
+    text: 'an item failed',
+  },
+  'inspection-earlier-failure': {
+    url: `/inspection?jobId=sample-2&methodId=leaning_ladder&${SAMPLES}`,
+    prepare: (app) => app.getField('Equipment ID').fill('LD-07'),
+    text: 'It failed its last inspection',
   },
   'inspection-passed': {
     url: `/inspection?jobId=sample-7&methodId=low_level_platform&${SAMPLES}`,
@@ -221,6 +238,17 @@ const RECORD_STATES: Record<string, ScreenState> = {
   'tag-long-text': { url: `/tag/sample-3?${SAMPLES}`, text: 'Rear service yard' },
   'tag-expired': { url: `/tag/sample-6?${SAMPLES}`, text: 'Expired' },
   'tag-failed': { url: `/tag/sample-5?${SAMPLES}`, text: 'Not finalised' },
+  'tag-failed-reinspection': {
+    url: `/tag/sample-0?${SAMPLES}`,
+    prepare: async (app) => {
+      await app.pressButton('Re-inspect');
+      await submitChecklist(app, 2);
+      await app.pressButton('Done');
+      await app.openTab('Tags');
+      await app.pressButton(/^Unit 4 soffit.*Tagged/);
+    },
+    text: 'Failed re-inspection',
+  },
   'tag-export-denied': {
     url: `/tag/sample-0?${SAMPLES}&deny=photos`,
     prepare: pressButtons('Export to Photos'),
