@@ -58,6 +58,7 @@ const config: ExpoConfig = {
       backgroundColor: BACKGROUND_COLOR,
     },
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],

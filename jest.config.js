@@ -10,6 +10,7 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   'iconoir',
   'standard-navigation',
 ];
+const APP_SOURCE_PATTERN = '^(?!.*(node_modules|\\.test\\.)).*/src/.*\\.tsx?$';
 const roots = ['<rootDir>/src', '<rootDir>/test'];
 
 /** @type {import('jest').Config} */
@@ -42,7 +43,21 @@ module.exports = {
       testMatch: ['**/*.test.tsx', '**/src/lib/device/**/*.test.ts'],
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/jest/setup-libraries.js'],
-      transform: { '\\.svg$': '<rootDir>/test/jest/svg-transformer.js' },
+      transform: {
+        // The screens go through React Compiler, as they do in a build.
+        [APP_SOURCE_PATTERN]: [
+          'babel-jest',
+          {
+            caller: {
+              name: 'metro',
+              bundler: 'jest',
+              platform: 'ios',
+              supportsReactCompiler: true,
+            },
+          },
+        ],
+        '\\.svg$': '<rootDir>/test/jest/svg-transformer.js',
+      },
       transformIgnorePatterns: [
         `/node_modules/(?!(${UNCOMPILED_PACKAGE_PREFIXES.join('|')}))`,
         '/node_modules/react-native-(reanimated|worklets)/plugin/',

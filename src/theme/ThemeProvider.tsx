@@ -1,5 +1,5 @@
 import { vars } from 'nativewind';
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -34,13 +34,10 @@ interface ThemeProviderProps {
 /** Applies one palette to NativeWind classes, Paper components and `usePalette`. */
 export function ThemeProvider({ themeName, children }: ThemeProviderProps): ReactNode {
   const isMotionReduced = useReducedMotion();
-  const colorVariables = useMemo(() => createColorVariables(PALETTES[themeName]), [themeName]);
+  const colorVariables = createColorVariables(PALETTES[themeName]);
   // Paper's default theme. Importing `MD3DarkTheme` by name would bundle every Paper component.
   const baseTheme = usePaperTheme();
-  const paperTheme = useMemo(
-    () => createPaperTheme(baseTheme, themeName, isMotionReduced),
-    [baseTheme, themeName, isMotionReduced],
-  );
+  const paperTheme = createPaperTheme(baseTheme, themeName, isMotionReduced);
   return (
     <ThemeNameContext value={themeName}>
       <PaperThemeProvider theme={paperTheme}>

@@ -15,15 +15,11 @@ export function useViewCapture(): ViewCapture {
   const nextKey = useRef(0);
   const [captures, setCaptures] = useState<(PendingCapture & { key: number })[]>([]);
 
-  async function captureContent(request: CaptureRequest): Promise<TemporaryImage> {
+  function captureContent(request: CaptureRequest): Promise<TemporaryImage> {
     const key = nextKey.current++;
-    try {
-      return await new Promise((resolve, reject) => {
-        setCaptures((others) => [...others, { ...request, key, resolve, reject }]);
-      });
-    } finally {
-      setCaptures((all) => all.filter((capture) => capture.key !== key));
-    }
+    return new Promise<TemporaryImage>((resolve, reject) => {
+      setCaptures((others) => [...others, { ...request, key, resolve, reject }]);
+    }).finally(() => setCaptures((all) => all.filter((capture) => capture.key !== key)));
   }
 
   return {

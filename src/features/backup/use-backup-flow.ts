@@ -24,6 +24,11 @@ interface BackupFlow {
 
 type Task = (options: TaskOptions) => Promise<BackupOutcome | null>;
 
+function convertErrorToOutcome(error: unknown): BackupOutcome {
+  if (!(error instanceof BackupError)) throw error;
+  return { kind: 'failed', code: error.code };
+}
+
 /** Runs one task at a time, and cancels it if the screen closes. */
 export function useBackupFlow(
   confirmPlan: (summary: RestoreSummary) => Promise<boolean>,
@@ -37,14 +42,10 @@ export function useBackupFlow(
   const taskCommand = useCommand(async (task: Task) => {
     controllerRef.current = new AbortController();
     setOutcome(null);
-    try {
-      setOutcome(await task({ signal: controllerRef.current.signal, onProgress: setProgress }));
-    } catch (error) {
-      if (!(error instanceof BackupError)) throw error;
-      setOutcome({ kind: 'failed', code: error.code });
-    } finally {
-      setProgress(null);
-    }
+    await task({ signal: controllerRef.current.signal, onProgress: setProgress })
+      .catch(convertErrorToOutcome)
+      .then(setOutcome)
+      .finally(() => setProgress(null));
   });
 
   async function runBackup(options: TaskOptions): Promise<BackupOutcome> {
