@@ -8,20 +8,13 @@ import { getTextClassName, TABULAR_FIGURES, Text } from './Text';
 import { useInputTheme } from './use-input-theme';
 
 interface QuantityInputProps extends Pick<TextInputProps, 'onChangeText' | 'onBlur' | 'readOnly'> {
-  caption: string;
   /** Read by screen readers. */
   label: string;
   value: string;
-  unit: string;
 }
 
-/** A large figure that can be typed over, followed by its unit. */
-export function QuantityInput({
-  caption,
-  label,
-  unit,
-  ...inputProps
-}: QuantityInputProps): ReactNode {
+/** A large figure that can be typed over. It goes inside a `QuantityField`. */
+export function QuantityInput({ label, ...inputProps }: QuantityInputProps): ReactNode {
   const themeProps = useInputTheme();
   const inputRef = useRef<TextInput>(null);
   // Android's `selectTextOnFocus` selects again after the first keystroke, so "12" would become "2".
@@ -31,43 +24,55 @@ export function QuantityInput({
       : { selectTextOnFocus: true };
 
   return (
+    <View
+      className={clsx(
+        'min-h-12 min-w-12 shrink border-inputBorder',
+        !inputProps.readOnly && 'border-b',
+      )}
+    >
+      {/* Invisible text sizes the input to its content. Every digit is as wide as a 0. */}
+      <Text
+        aria-hidden
+        variant="display"
+        numberOfLines={1}
+        className="pr-1 opacity-0"
+        style={TABULAR_FIGURES}
+      >
+        {inputProps.value.replace(/\d/g, '0')}
+      </Text>
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        className={clsx(
+          getTextClassName('display', 'primary'),
+          'absolute size-full p-0 outline-none',
+        )}
+        style={TABULAR_FIGURES}
+        inputMode="decimal"
+        returnKeyType="done"
+        {...themeProps}
+        {...selectionProps}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        {...inputProps}
+      />
+    </View>
+  );
+}
+
+interface QuantityFieldProps {
+  caption: string;
+  unit: string;
+  children: ReactNode;
+}
+
+export function QuantityField({ caption, unit, children }: QuantityFieldProps): ReactNode {
+  return (
     <View className="flex-1">
       <Text variant="caption" tone="muted">
         {caption}
       </Text>
       <View className="flex-row items-end gap-1">
-        <View
-          className={clsx(
-            'min-h-12 min-w-12 shrink border-inputBorder',
-            !inputProps.readOnly && 'border-b',
-          )}
-        >
-          {/* An invisible copy of the text sizes the input to its content. */}
-          <Text
-            aria-hidden
-            variant="display"
-            numberOfLines={1}
-            className="pr-1 opacity-0"
-            style={TABULAR_FIGURES}
-          >
-            {inputProps.value}
-          </Text>
-          <TextInput
-            ref={inputRef}
-            aria-label={label}
-            className={clsx(
-              getTextClassName('display', 'primary'),
-              'absolute size-full p-0 outline-none',
-            )}
-            style={TABULAR_FIGURES}
-            inputMode="decimal"
-            returnKeyType="done"
-            {...themeProps}
-            {...selectionProps}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            {...inputProps}
-          />
-        </View>
+        {children}
         <Text variant="medium" tone="muted" className="pb-1">
           {unit}
         </Text>

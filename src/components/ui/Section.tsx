@@ -5,8 +5,8 @@ import { Text } from './Text';
 
 interface SectionProps {
   title: string;
-  /** Shown opposite the title. */
-  summary?: string;
+  /** Text, shown opposite the title. */
+  summary?: ReactNode;
   children: ReactNode;
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { QuantityInput } from '@/components/ui/QuantityInput';
+import { QuantityField, QuantityInput } from '@/components/ui/QuantityInput';
 import { Stepper } from '@/components/ui/Stepper';
 import type { ParseResult } from '@/domain/number-input';
 import { stepPad } from '@/domain/pad-choice';
@@ -27,13 +27,9 @@ export function PadCard({ text, pad, recommendedPad_mm, onChangeText }: PadCardP
   return (
     <Card className="gap-2.5 p-3.5">
       <View className="flex-row items-center gap-2">
-        <QuantityInput
-          caption="Square pad"
-          label="Pad size in millimetres"
-          unit="mm"
-          value={text}
-          onChangeText={onChangeText}
-        />
+        <QuantityField caption="Square pad" unit="mm">
+          <QuantityInput label="Pad size in millimetres" value={text} onChangeText={onChangeText} />
+        </QuantityField>
         <Stepper
           quantityName="pad size"
           onStep={(direction) =>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { EditIcon, PlusIcon } from '@/components/ui/icons';
@@ -15,7 +15,6 @@ function openNewJob(): void {
 }
 
 export function JobHeader({ job }: { job: Job }): ReactNode {
-  const openEditor = useCallback(() => router.navigate(getEditJobRoute(job.id)), [job.id]);
   const subtitle = joinParts([
     job.duty,
     getSurface(job.surfaceId).name,
@@ -24,7 +23,11 @@ export function JobHeader({ job }: { job: Job }): ReactNode {
   return (
     <ScreenHeader title={job.siteLabel} subtitle={subtitle}>
       {job.status !== 'Tagged' && (
-        <IconButton icon={EditIcon} label="Edit job" onPress={openEditor} />
+        <IconButton
+          icon={EditIcon}
+          label="Edit job"
+          onPress={() => router.navigate(getEditJobRoute(job.id))}
+        />
       )}
       <IconButton icon={PlusIcon} label="New Job" onPress={openNewJob} />
     </ScreenHeader>

@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BLOCKER_MESSAGES } from '@/components/blocker-messages';
@@ -39,13 +39,7 @@ interface StepButtonProps {
   isNext: boolean;
 }
 
-const StepButton = memo(function StepButton({
-  step,
-  jobId,
-  methodId,
-  isComplete,
-  isNext,
-}: StepButtonProps): ReactNode {
+function StepButton({ step, jobId, methodId, isComplete, isNext }: StepButtonProps): ReactNode {
   const routes: Record<JobStep, Href> = {
     Ground: getGroundRoute(methodId),
     Inspect: getInspectionRoute({ jobId, methodId }),
@@ -64,7 +58,7 @@ const StepButton = memo(function StepButton({
       />
     </View>
   );
-});
+}
 
 /** How far a Draft or Ready job has come with its chosen method. */
 export function NextStepBar({

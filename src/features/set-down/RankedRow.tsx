@@ -1,13 +1,12 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { EquipmentIcon } from '@/components/equipment/EquipmentIcon';
 import { FLAG_STYLES } from '@/components/flag-styles';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useIsNarrow } from '@/components/ui/use-is-narrow';
 import type { AccessMethod } from '@/domain/catalogue-types';
 import { joinParts } from '@/domain/format';
@@ -23,6 +22,8 @@ interface RankedRowProps {
   reason: string;
   isExcluded: boolean;
   isChosen: boolean;
+  /** A hidden row stays mounted, so that a task chip mounts nothing. */
+  isVisible: boolean;
 }
 
 export const RankedRow = memo(function RankedRow({
@@ -32,6 +33,7 @@ export const RankedRow = memo(function RankedRow({
   reason,
   isExcluded,
   isChosen,
+  isVisible,
 }: RankedRowProps): ReactNode {
   const palette = usePalette();
   const isNarrow = useIsNarrow();
@@ -41,11 +43,13 @@ export const RankedRow = memo(function RankedRow({
   const labelParts = [`Rank ${rank}`, method.name, FLAG_STYLES[flag].label, reason, marker];
 
   return (
-    <Touchable
+    <Pressable
+      role="button"
+      style={!isVisible && { display: 'none' }}
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(getMethodRoute(method.id))}
       className={clsx(
-        'min-h-16 flex-row items-center gap-1.5 border-t border-divider py-2.5 pl-1.5 pr-2.5',
+        'min-h-16 flex-row items-center gap-1.5 border-t border-divider py-2.5 pl-1.5 pr-2.5 active:bg-primary/10',
         isChosen ? 'bg-accentFill/10' : 'bg-accentFill/0',
       )}
     >
@@ -68,6 +72,6 @@ export const RankedRow = memo(function RankedRow({
         {isNarrow && <View className="mt-1 flex-row">{flagPill}</View>}
       </View>
       {!isNarrow && flagPill}
-    </Touchable>
+    </Pressable>
   );
 });

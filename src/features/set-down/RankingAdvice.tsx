@@ -4,24 +4,30 @@ import { InfoIcon, ProhibitionIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { isReachableFromGround } from '@/domain/geometry';
 import { getNoMethodAdvice } from '@/domain/no-method-advice';
-import type { Job } from '@/domain/record-types';
-import type { Verdict } from '@/domain/verdict-types';
+import type { AppState } from '@/state/app-state';
+import { useAppState } from '@/state/hooks/use-app-store';
 
-export function RankingAdvice({ job, verdicts }: { job: Job; verdicts: Verdict[] }): ReactNode {
-  const advice = getNoMethodAdvice(job, verdicts);
+import { selectRankedHeight, selectRankedJob, selectVerdicts } from './ranking-selectors';
+
+function selectNoMethodMessage(state: AppState): string | null {
+  const advice = getNoMethodAdvice(selectRankedJob(state), selectVerdicts(state));
+  return advice && `${advice.cause} ${advice.remedy}`;
+}
+
+export function RankingAdvice(): ReactNode {
+  const noMethodMessage = useAppState(selectNoMethodMessage);
+  const isLow = useAppState((state) => isReachableFromGround(selectRankedHeight(state)));
   return (
     <>
-      {advice && (
+      {noMethodMessage !== null && (
         <Notice
           tone="danger"
           icon={ProhibitionIcon}
           title="No method suits this job"
-          message={`${advice.cause} ${advice.remedy}`}
+          message={noMethodMessage}
         />
       )}
-      {isReachableFromGround(job.height_m) && (
-        <Notice tone="muted" icon={InfoIcon} message="Can you do this from the ground?" />
-      )}
+      {isLow && <Notice tone="muted" icon={InfoIcon} message="Can you do this from the ground?" />}
     </>
   );
 }

@@ -34,7 +34,7 @@ export function SetDownScreen(): ReactNode {
       }
     >
       <JobNotices record={record} />
-      <Ranking record={record} />
+      <Ranking jobId={record.job.id} />
     </Screen>
   );
 }

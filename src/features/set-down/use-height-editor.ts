@@ -1,14 +1,13 @@
 import { useMemo } from 'react';
 
-import { HEIGHT_RANGE_M, stepHeight } from '@/domain/measurement-input';
+import { stepHeight } from '@/domain/measurement-input';
 import { useErrorToast } from '@/lib/use-error-toast';
-import type { AppState } from '@/state/app-state';
 import { useAppStore } from '@/state/hooks/use-app-store';
 
-/** The height that the active job is ranked at. */
-export function selectRankedHeight({ previewHeight_m, activeRecord }: AppState): number {
-  return previewHeight_m ?? activeRecord?.job.height_m ?? HEIGHT_RANGE_M.min;
-}
+import { selectRankedHeight } from './ranking-selectors';
+
+/** Lets the new ranking paint before the write, which blocks the JavaScript thread. */
+const STEP_COMMIT_DELAY_MS = 100;
 
 export interface HeightEditor {
   previewHeight: (height_m: number | null) => void;
@@ -29,7 +28,7 @@ export function useHeightEditor(): HeightEditor {
 
     function commitStep(direction: 1 | -1): void {
       actions.previewHeight(stepHeight(selectRankedHeight(state.getState()), direction));
-      commitHeight();
+      setTimeout(commitHeight, STEP_COMMIT_DELAY_MS);
     }
 
     return { previewHeight: actions.previewHeight, commitHeight, commitStep };

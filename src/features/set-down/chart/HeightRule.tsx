@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -10,7 +10,8 @@ import { HEIGHT_RANGE_M } from '@/domain/measurement-input';
 import { useAppState } from '@/state/hooks/use-app-store';
 import { MIN_TOUCH_TARGET } from '@/theme/tokens';
 
-import { selectRankedHeight, useHeightEditor } from '../use-height-editor';
+import { selectRankedHeight } from '../ranking-selectors';
+import { useHeightEditor } from '../use-height-editor';
 import { PLOT_LEFT } from './chart-scale';
 import { useRuleDrag } from './use-rule-drag';
 
@@ -55,11 +56,7 @@ function AdjustableHeight({
   );
 }
 
-export const HeightRule = memo(function HeightRule({
-  isReadOnly,
-}: {
-  isReadOnly: boolean;
-}): ReactNode {
+export function HeightRule({ isReadOnly }: { isReadOnly: boolean }): ReactNode {
   const { ruleY, panGesture } = useRuleDrag(!isReadOnly);
   const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: ruleY.get() }] }));
 
@@ -77,7 +74,7 @@ export const HeightRule = memo(function HeightRule({
       </Animated.View>
     </GestureDetector>
   );
-});
+}
 
 const styles = StyleSheet.create({
   rule: { position: 'absolute', top: -MIN_TOUCH_TARGET / 2, left: PLOT_LEFT, right: 5 },

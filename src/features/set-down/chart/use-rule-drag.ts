@@ -8,7 +8,8 @@ import { HEIGHT_RANGE_M } from '@/domain/measurement-input';
 import { useServices } from '@/lib/services-context';
 import { useAppStore } from '@/state/hooks/use-app-store';
 
-import { selectRankedHeight, useHeightEditor } from '../use-height-editor';
+import { selectRankedHeight } from '../ranking-selectors';
+import { useHeightEditor } from '../use-height-editor';
 import { convertHeightToY, convertYToHeight } from './chart-scale';
 
 const RULE_Y_RANGE: Range = {
@@ -42,8 +43,15 @@ export function useRuleDrag(isEnabled: boolean): {
 
   const panGesture = useMemo(() => {
     function previewStep(draggedHeight_m: number): void {
+      // A later step is already queued. Ranking each would leave the list behind the finger.
+      if (draggedHeight_m !== convertYToHeight(ruleY.get())) return;
       haptics.playFeedback('step');
       previewHeight(draggedHeight_m);
+    }
+
+    function finishDrag(releasedHeight_m: number): void {
+      previewHeight(releasedHeight_m);
+      commitHeight();
     }
 
     return Gesture.Pan()
@@ -63,9 +71,10 @@ export function useRuleDrag(isEnabled: boolean): {
         if (draggedHeight_m !== previousHeight_m) scheduleOnRN(previewStep, draggedHeight_m);
       })
       .onEnd(() => {
+        const releasedHeight_m = convertYToHeight(ruleY.get());
         isDragging.set(false);
-        ruleY.set(convertHeightToY(convertYToHeight(ruleY.get())));
-        scheduleOnRN(commitHeight);
+        ruleY.set(convertHeightToY(releasedHeight_m));
+        scheduleOnRN(finishDrag, releasedHeight_m);
       });
   }, [isEnabled, haptics, previewHeight, commitHeight, ruleY, touchOffsetY, isDragging]);
 
