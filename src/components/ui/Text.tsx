@@ -31,6 +31,7 @@ const VARIANT_CLASSES = {
   label: 'font-semibold text-[14px] leading-[19px]',
   small: 'font-regular text-[14px] leading-[19px]',
   tag: 'font-semibold text-[13px] leading-[18px]',
+  tab: 'font-medium text-[12px] leading-[17px]',
   mono: 'font-mono text-[13px] leading-[18px]',
   /** Uppercases its text, so it must not contain a unit. */
   caption: 'font-mono text-[12px] uppercase leading-[16px] tracking-[1px]',

@@ -1,81 +1,42 @@
-import { clsx } from 'clsx';
-import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusEffect } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useCallback, useState, type ReactNode } from 'react';
 
-import { Icon, type IconComponent } from '@/components/ui/Icon';
-import { GroundIcon, RulerIcon, SettingsIcon, TagIcon } from '@/components/ui/icons';
-import { usePalette } from '@/theme/ThemeProvider';
-import { FONT_FAMILIES } from '@/theme/tokens';
-
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
 import { usePhotoRecovery } from './use-photo-recovery';
 
-const TAB_BAR_HEIGHT = 62;
-const PILL_SIZE = { width: 56, height: 28 };
+/** After the first screen has painted, and before most users touch it. */
+const PRELOAD_DELAY_MS = 300;
 
-const TabIcon = memo(function TabIcon({
-  icon,
-  isActive,
-}: {
-  icon: IconComponent;
-  isActive: boolean;
-}): ReactNode {
-  return (
-    <View
-      style={PILL_SIZE}
-      className={clsx(
-        'items-center justify-center rounded-full',
-        isActive ? 'bg-accentFill/15' : 'bg-accentFill/0',
-      )}
-    >
-      <Icon icon={icon} tone={isActive ? 'accent' : 'muted'} />
-    </View>
+function useIsPreloadDue(): boolean {
+  const [isDue, setIsDue] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timeoutId = setTimeout(() => setIsDue(true), PRELOAD_DELAY_MS);
+      return () => clearTimeout(timeoutId);
+    }, []),
   );
-});
+  return isDue;
+}
 
-function createTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarAccessibilityLabel: `${title} tab`,
-    tabBarIcon: ({ focused }) => <TabIcon icon={icon} isActive={focused} />,
-  };
+function renderTabBar({ navigation, state }: BottomTabBarProps): ReactNode {
+  return <TabBar navigation={navigation} activeRouteName={state.routes[state.index]?.name} />;
 }
 
 export function AppTabs(): ReactNode {
-  const palette = usePalette();
-  const insets = useSafeAreaInsets();
+  const isPreloadDue = useIsPreloadDue();
   usePhotoRecovery();
 
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: palette.accent,
-        tabBarInactiveTintColor: palette.muted,
-        tabBarLabelPosition: 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarIconStyle: PILL_SIZE,
-        tabBarLabelStyle: {
-          fontFamily: FONT_FAMILIES.medium,
-          fontWeight: 'normal',
-          fontSize: 12,
-          lineHeight: 18,
-        },
-        tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
-          paddingTop: 3,
-          backgroundColor: palette.inset,
-          borderColor: palette.divider,
-          borderTopWidth: 1,
-          elevation: 0,
-        },
-      }}
-    >
-      <Tabs.Screen name="index" options={createTabOptions('Set-Down', RulerIcon)} />
-      <Tabs.Screen name="ground" options={createTabOptions('Ground', GroundIcon)} />
-      <Tabs.Screen name="tags" options={createTabOptions('Tags', TagIcon)} />
-      <Tabs.Screen name="settings" options={createTabOptions('Settings', SettingsIcon)} />
+    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ routeName, title, isPreloaded }) => (
+        <Tabs.Screen
+          key={routeName}
+          name={routeName}
+          options={{ title, lazy: !(isPreloaded && isPreloadDue) }}
+        />
+      ))}
     </Tabs>
   );
 }

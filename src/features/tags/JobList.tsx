@@ -1,14 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
@@ -73,18 +65,18 @@ export function JobList({
 }): ReactNode {
   const { methods, now } = useRuleContext();
   const listRef = useRef<FlashListRef<DayGroupedItem>>(null);
-  const items = useMemo(() => groupByDay(list.items), [list.items]);
-  const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<DayGroupedItem>): ReactElement => (
+  const items = groupByDay(list.items);
+
+  function renderItem({ item }: ListRenderItemInfo<DayGroupedItem>): ReactElement {
+    return (
       <JobListEntry
         {...createJobRowModel(item, { methods, now })}
         dayHeading={item.isFirstOfDay ? formatDayHeading(item.listedAt, now) : null}
         isLastOfDay={item.isLastOfDay}
         hasSupersededTags={item.hasSupersededTags}
       />
-    ),
-    [methods, now],
-  );
+    );
+  }
 
   // Also brings a new job into view.
   const newestListedAt = list.items[0]?.listedAt;

@@ -25,13 +25,18 @@ const STATUS_STYLES: Record<JobStatus, PillProps> = {
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-function renderDeleteHint(): ReactNode {
+/** Empty until a swipe uncovers it, so that a row mounts fewer views. */
+function DeleteHint({ isVisible }: { isVisible: boolean }): ReactNode {
   return (
     <View aria-hidden className="w-28 items-center justify-center gap-1 bg-dangerFill/15">
-      <Icon icon={TrashIcon} tone="danger" />
-      <Text variant="tag" tone="danger">
-        Delete
-      </Text>
+      {isVisible && (
+        <>
+          <Icon icon={TrashIcon} tone="danger" />
+          <Text variant="tag" tone="danger">
+            Delete
+          </Text>
+        </>
+      )}
     </View>
   );
 }
@@ -53,7 +58,7 @@ export const JobRow = memo(function JobRow(job: JobRowModel): ReactNode {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderDeleteHint}
+      renderRightActions={() => <DeleteHint isVisible={isSwiping} />}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleSwipe}
       onSwipeableClose={() => setIsSwiping(false)}

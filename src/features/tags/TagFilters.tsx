@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -18,10 +18,7 @@ interface StatusChipsProps {
   onChangeStatusFilter: (statusFilter: StatusFilter | null) => void;
 }
 
-const StatusChips = memo(function StatusChips({
-  statusFilter,
-  onChangeStatusFilter,
-}: StatusChipsProps): ReactNode {
+function StatusChips({ statusFilter, onChangeStatusFilter }: StatusChipsProps): ReactNode {
   return (
     <ChipScroller>
       {STATUS_FILTERS.map((option) => (
@@ -34,7 +31,7 @@ const StatusChips = memo(function StatusChips({
       ))}
     </ChipScroller>
   );
-});
+}
 
 interface TagFiltersProps extends StatusChipsProps {
   searchText: string;

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { JobFilter, JobPage } from '@/db/store-types';
 import type { JobStatus, Timestamp } from '@/domain/record-types';
@@ -57,7 +57,11 @@ export function useJobList(
       };
     }, [queries, criteria, getCurrentTime]),
   );
-  const base = query.data;
+  const { data: base, reload } = query;
+  // The screen is preloaded, and gets its first page without waiting for focus.
+  useEffect(() => {
+    if (!navigation.isFocused()) reload();
+  }, [navigation, reload]);
   const list = extension && extension.base === base ? extension.list : base;
 
   function loadNextPage(): void {
