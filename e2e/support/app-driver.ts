@@ -37,6 +37,17 @@ export class AppDriver {
     return this.page.getByText(text).filter({ visible: true }).last();
   }
 
+  getTab(title: string) {
+    return this.page.getByRole('tab', { name: `${title} tab` });
+  }
+
+  /** Waits for the items that mount after the first screenful. Every checklist has at least 8. */
+  async listChecklistItems() {
+    const items = this.page.getByRole('radiogroup');
+    await items.nth(7).waitFor();
+    return items.all();
+  }
+
   getRankedRows() {
     return this.page.getByRole('button', { name: /^Rank \d+/ });
   }
@@ -55,7 +66,7 @@ export class AppDriver {
   }
 
   openTab(title: string) {
-    return this.tap(this.page.getByRole('tab', { name: `${title} tab` }));
+    return this.tap(this.getTab(title));
   }
 
   async openMethod(methodName: string) {
@@ -88,8 +99,7 @@ export class AppDriver {
 
   /** Not counted in `tapCount`. */
   async answerChecklist(getAnswer: (index: number) => string | null = () => 'Pass') {
-    await expect(this.getButton('Submit')).toBeVisible();
-    for (const [index, item] of (await this.page.getByRole('radiogroup').all()).entries()) {
+    for (const [index, item] of (await this.listChecklistItems()).entries()) {
       const name = getAnswer(index);
       if (name) await item.getByRole('radio', { name }).click();
     }

@@ -7,7 +7,7 @@ import { navigateBack } from '@/lib/navigation';
 import { Button } from './ui/Button';
 import { EmptyState, IconIllustration } from './ui/EmptyState';
 import { InfoIcon } from './ui/icons';
-import { LoadingState } from './ui/LoadingState';
+import { LoadingScreen, LoadingState } from './ui/LoadingState';
 import { Screen } from './ui/Screen';
 import { ScreenHeader } from './ui/ScreenHeader';
 
@@ -40,8 +40,10 @@ export function QueryFallbackScreen({
   title,
   query,
 }: QueryFallbackProps & { title: string }): ReactNode {
+  const header = <ScreenHeader exit="back" title={title} />;
+  if (query.error === null) return <LoadingScreen header={header} />;
   return (
-    <Screen header={<ScreenHeader exit="back" title={title} />}>
+    <Screen header={header}>
       <QueryFallback query={query} />
     </Screen>
   );

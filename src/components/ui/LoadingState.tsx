@@ -3,22 +3,39 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { usePalette } from '@/theme/ThemeProvider';
 
-/** Most loads finish sooner, and a spinner would only flash. */
+import { Screen } from './Screen';
+
+/** Most loads finish sooner. Anything shown meanwhile would only flash, and delay the result. */
 const SPINNER_DELAY_MS = 200;
 
-export function LoadingState(): ReactNode {
-  const palette = usePalette();
+function useIsSlow(): boolean {
   const [isSlow, setIsSlow] = useState(false);
-
   useEffect(() => {
     const timeoutId = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, []);
+  return isSlow;
+}
 
-  if (!isSlow) return null;
+function Spinner(): ReactNode {
+  const palette = usePalette();
   return (
     <View className="grow items-center justify-center py-8">
       <ActivityIndicator aria-label="Loading" size="large" color={palette.accent} />
     </View>
+  );
+}
+
+export function LoadingState(): ReactNode {
+  return useIsSlow() && <Spinner />;
+}
+
+export function LoadingScreen({ header }: { header: ReactNode }): ReactNode {
+  return (
+    useIsSlow() && (
+      <Screen header={header}>
+        <Spinner />
+      </Screen>
+    )
   );
 }

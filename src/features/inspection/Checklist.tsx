@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -30,6 +30,9 @@ const OUTDATED_CAUSES: Record<OutdatedReason, string> = {
   Expired: 'Your earlier answers have expired',
 };
 
+/** As many as fill a phone's screen. The others mount just after. */
+const INITIAL_ITEM_COUNT = 4;
+
 interface ChecklistProps {
   inspection: OpenedInspection;
   /** Called when the answers expire while the screen is open. */
@@ -43,24 +46,23 @@ export function Checklist({ inspection, onOutdated }: ChecklistProps): ReactNode
   const disableGuard = useDiscardGuard(hasSaveFailed);
   const method = useAppState((state) => getMethod(state.methods, draft.methodId));
   const items = getChecklist(method.class);
+  const mountedItemCount = useDeferredValue(items.length, INITIAL_ITEM_COUNT);
 
   const scrollRef = useRef<ScreenScrollView>(null);
   const itemOffsets = useRef(new Map<string, number>());
-  const recordOffset = useCallback(
-    (itemId: string, y: number) => itemOffsets.current.set(itemId, y),
-    [],
-  );
+
+  function recordOffset(itemId: string, y: number): void {
+    itemOffsets.current.set(itemId, y);
+  }
 
   const submitCommand = useCommand(async () => {
-    try {
-      const { id, jobId, result } = await submitInspection(draft);
-      haptics.playFeedback(result === 'Pass' ? 'success' : 'error');
-      disableGuard();
-      router.replace(getInspectionResultRoute({ jobId, inspectionId: id }));
-    } catch (error) {
+    const { id, jobId, result } = await submitInspection(draft).catch((error: unknown) => {
       if (error instanceof RuleError && error.code === 'InspectionOutdated') onOutdated();
       throw error;
-    }
+    });
+    haptics.playFeedback(result === 'Pass' ? 'success' : 'error');
+    disableGuard();
+    router.replace(getInspectionResultRoute({ jobId, inspectionId: id }));
   });
 
   return (
@@ -103,7 +105,7 @@ export function Checklist({ inspection, onOutdated }: ChecklistProps): ReactNode
         value={draft.equipmentId}
         onChange={editor.setEquipmentId}
       />
-      {items.map((item) => (
+      {items.slice(0, mountedItemCount).map((item) => (
         <ChecklistItemCard
           key={item.id}
           item={item}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, type ReactNode } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { InfoIcon } from '@/components/ui/icons';
@@ -71,8 +72,10 @@ export function JobForm({ job }: { job: Job | null }): ReactNode {
       <TaskField control={control} />
       <LocationField control={control} />
       <HazardFields control={control} />
-      <SurfaceField control={control} />
-      <ClientFields control={control} />
+      <DeferredContent>
+        <SurfaceField control={control} />
+        <ClientFields control={control} />
+      </DeferredContent>
     </FormScreen>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FindingList } from '@/components/FindingList';
 import { FLAG_STYLES } from '@/components/flag-styles';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { UnknownRoute } from '@/components/UnknownRoute';
@@ -47,8 +48,10 @@ export function MethodDetailScreen(): ReactNode {
       <FindingList findings={verdict.findings} />
       <MethodDrawing method={method} job={job} />
       <MethodFigures method={method} record={record} />
-      <FigureSource method={method} />
-      <InstructionList instructions={listInstructions(method, job)} />
+      <DeferredContent>
+        <FigureSource method={method} />
+        <InstructionList instructions={listInstructions(method, job)} />
+      </DeferredContent>
     </Sheet>
   );
 }

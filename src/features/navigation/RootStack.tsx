@@ -19,7 +19,14 @@ export function RootStack(): ReactNode {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="job-setup" options={{ presentation: 'fullScreenModal' }} />
+        {/* The form is opaque. Set-Down stays laid out behind it, so that Save shows it sooner. */}
+        <Stack.Screen
+          name="job-setup"
+          options={{
+            presentation: 'transparentModal',
+            animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+          }}
+        />
         <Stack.Screen
           name="method/[methodId]"
           options={{

@@ -3,6 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 
 import { QueryFallbackScreen } from '@/components/QueryFallback';
 import { Card } from '@/components/ui/Card';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { EditIcon } from '@/components/ui/icons';
@@ -106,9 +107,11 @@ export function TagDetailScreen(): ReactNode {
           theme={createCardTheme({ palette, scale: 1, isExport: false })}
         />
       </Card>
-      <PhotoGallery record={record} missingPhotoIds={missingPhotoIds} />
-      <InspectionHistory record={record} />
-      <JobMenu job={job} successorJobId={successorJobId} />
+      <DeferredContent>
+        <PhotoGallery record={record} missingPhotoIds={missingPhotoIds} />
+        <InspectionHistory record={record} />
+        <JobMenu job={job} successorJobId={successorJobId} />
+      </DeferredContent>
     </Screen>
   );
 }
