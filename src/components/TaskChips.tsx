@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { TASK_KINDS, type TaskKind } from '@/domain/catalogue-types';
 import { TASK_LABELS } from '@/domain/labels';
@@ -11,15 +11,11 @@ interface TaskChipProps {
   onPress: (taskKind: TaskKind) => void;
 }
 
-const TaskChip = memo(function TaskChip({
-  taskKind,
-  isSelected,
-  onPress,
-}: TaskChipProps): ReactNode {
+function TaskChip({ taskKind, isSelected, onPress }: TaskChipProps): ReactNode {
   return (
     <Chip label={TASK_LABELS[taskKind]} isSelected={isSelected} onPress={() => onPress(taskKind)} />
   );
-});
+}
 
 interface TaskChipsProps extends Pick<TaskChipProps, 'onPress'> {
   selectedTaskKind: TaskKind | null;

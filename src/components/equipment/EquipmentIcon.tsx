@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import type { MethodId } from '@/domain/catalogue-types';
@@ -12,11 +12,7 @@ interface EquipmentIconProps {
 }
 
 /** Decorative: the caller supplies the method's name as text. */
-export const EquipmentIcon = memo(function EquipmentIcon({
-  methodId,
-  size,
-  color,
-}: EquipmentIconProps): ReactElement {
+export function EquipmentIcon({ methodId, size, color }: EquipmentIconProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path
@@ -29,4 +25,4 @@ export const EquipmentIcon = memo(function EquipmentIcon({
       />
     </Svg>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { SvgProps } from 'react-native-svg';
 
 import { usePalette } from '@/theme/ThemeProvider';
@@ -15,11 +15,7 @@ interface IconProps {
 
 const STROKE_WIDTH = 1.8;
 
-export const Icon = memo(function Icon({
-  icon: Glyph,
-  size = 22,
-  tone = 'primary',
-}: IconProps): ReactNode {
+export function Icon({ icon: Glyph, size = 22, tone = 'primary' }: IconProps): ReactNode {
   const palette = usePalette();
   return (
     <Glyph
@@ -30,4 +26,4 @@ export const Icon = memo(function Icon({
       strokeWidth={STROKE_WIDTH}
     />
   );
-});
+}

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { usePalette } from '@/theme/ThemeProvider';
 import { MIN_TOUCH_TARGET } from '@/theme/tokens';
@@ -16,7 +16,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export const IconButton = memo(function IconButton({
+export function IconButton({
   icon,
   label,
   onPress,
@@ -41,4 +41,4 @@ export const IconButton = memo(function IconButton({
       <Icon icon={icon} tone={isDisabled ? 'faint' : 'primary'} />
     </Touchable>
   );
-});
+}

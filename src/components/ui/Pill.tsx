@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getTintStyle } from '@/theme/color';
@@ -13,7 +13,7 @@ export interface PillProps {
   icon?: IconComponent;
 }
 
-export const Pill = memo(function Pill({ label, tone, icon }: PillProps): ReactNode {
+export function Pill({ label, tone, icon }: PillProps): ReactNode {
   const palette = usePalette();
   return (
     <View
@@ -26,4 +26,4 @@ export const Pill = memo(function Pill({ label, tone, icon }: PillProps): ReactN
       </Text>
     </View>
   );
-});
+}

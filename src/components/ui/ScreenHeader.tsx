@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { navigateBack } from '@/lib/navigation';
@@ -16,12 +16,7 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export const ScreenHeader = memo(function ScreenHeader({
-  title,
-  subtitle,
-  exit,
-  children,
-}: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, exit, children }: ScreenHeaderProps): ReactNode {
   const isLarge = exit === undefined && subtitle === undefined;
   return (
     <View className="min-h-[72px] flex-row items-center gap-2.5 py-2.5">
@@ -40,4 +35,4 @@ export const ScreenHeader = memo(function ScreenHeader({
       {children}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/lib/services-context';
@@ -12,7 +12,7 @@ interface StepperProps {
   onStep: (direction: 1 | -1) => void;
 }
 
-export const Stepper = memo(function Stepper({ quantityName, onStep }: StepperProps): ReactNode {
+export function Stepper({ quantityName, onStep }: StepperProps): ReactNode {
   const { haptics } = useServices();
 
   function handleStep(direction: 1 | -1): void {
@@ -34,4 +34,4 @@ export const Stepper = memo(function Stepper({ quantityName, onStep }: StepperPr
       />
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 export interface Size {
@@ -9,13 +9,15 @@ export interface Size {
 /** A view's size, null until it is measured, and the `onLayout` handler that measures it. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size | null>(null);
-  const handleLayout = useCallback(({ nativeEvent }: LayoutChangeEvent): void => {
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
     // A hidden screen measures 0. Keeping its last size avoids a redraw when it returns.
     if (width === 0) return;
     setSize((previous) =>
       previous?.width === width && previous.height === height ? previous : { width, height },
     );
-  }, []);
+  }
+
   return [size, handleLayout];
 }

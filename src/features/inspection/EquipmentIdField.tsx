@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { Field } from '@/components/ui/Field';
 import { ProhibitionIcon, WarningIcon } from '@/components/ui/icons';
@@ -41,11 +41,7 @@ interface EquipmentIdFieldProps {
   onChange: (value: string) => void;
 }
 
-export const EquipmentIdField = memo(function EquipmentIdField({
-  method,
-  value,
-  onChange,
-}: EquipmentIdFieldProps): ReactNode {
+export function EquipmentIdField({ method, value, onChange }: EquipmentIdFieldProps): ReactNode {
   const failure = useUnresolvedFailure(method.id, value);
   const ownId = method.ownEquipment?.equipmentId ?? '';
   const isOtherEquipment =
@@ -83,4 +79,4 @@ export const EquipmentIdField = memo(function EquipmentIdField({
       )}
     </Field>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -22,11 +22,7 @@ interface SurfaceTileProps {
   onSelect: (surfaceId: string) => void;
 }
 
-const SurfaceTile = memo(function SurfaceTile({
-  surface,
-  isSelected,
-  onSelect,
-}: SurfaceTileProps): ReactNode {
+function SurfaceTile({ surface, isSelected, onSelect }: SurfaceTileProps): ReactNode {
   const palette = usePalette();
   const colors = isSelected
     ? getTintStyle(palette, 'accent')
@@ -57,7 +53,7 @@ const SurfaceTile = memo(function SurfaceTile({
       </View>
     </Touchable>
   );
-});
+}
 
 export function SurfaceField({ control }: JobFieldProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'surfaceId' });
