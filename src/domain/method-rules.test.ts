@@ -6,12 +6,13 @@ import {
   checkHeightLimit,
   checkIndoorOnly,
   checkInspection,
+  checkInspectionDraft,
   checkMinimumHeight,
   checkTask,
   checkTowerRatio,
   describeSuitability,
 } from './method-rules';
-import { buildInspection, buildJob } from '../../test/support/builders';
+import { buildInspection, buildInspectionDraft, buildJob } from '../../test/support/builders';
 
 /** Returns the finding as "flag: reason", or null. */
 function applyRule(rule, methodId, conditions, figures = {}) {
@@ -143,6 +144,20 @@ describe('checkInspection', () => {
     ['no inspection', null],
   ])('returns null for %s', (_name, inspection) => {
     expect(checkInspection(inspection)).toBeNull();
+  });
+});
+
+describe('checkInspectionDraft', () => {
+  it('returns NotSuitable when one answer is Fail', () => {
+    const draft = buildInspectionDraft({ values: { first: 'Pass', second: 'Fail' } });
+
+    expect(checkInspectionDraft(draft)?.flag).toBe('NotSuitable');
+  });
+
+  it('returns null when no answer is Fail', () => {
+    const draft = buildInspectionDraft({ values: { first: 'Pass', second: 'NA' } });
+
+    expect(checkInspectionDraft(draft)).toBeNull();
   });
 });
 

@@ -2,8 +2,9 @@ import { isAbove, isBelow } from './arithmetic';
 import { DUTIES, type AccessMethod } from './catalogue-types';
 import { formatExactMetres, formatNumber } from './format';
 import { calculateTowerRatio, getHeightLimit } from './geometry';
+import { hasFailedAnswer } from './inspection-validity';
 import { TASK_LABELS } from './labels';
-import type { Inspection, JobConditions } from './record-types';
+import type { Inspection, InspectionDraft, JobConditions } from './record-types';
 import type { Finding } from './verdict-types';
 
 const MIN_HEIGHT_ALLOWANCE_M = 0.5;
@@ -121,6 +122,17 @@ export function checkInspection(latestInspection: Inspection | null): Finding | 
     flag: 'NotSuitable',
     reason: 'Failed inspection: do not use',
     advice: 'Have it put right or replaced, then inspect again.',
+  };
+}
+
+/** A known defect counts from the moment that it is marked, and not only after Submit. */
+export function checkInspectionDraft(draft: InspectionDraft | null): Finding | null {
+  if (draft === null || !hasFailedAnswer(draft)) return null;
+  return {
+    rule: 'inspection',
+    flag: 'NotSuitable',
+    reason: 'An item failed: do not use',
+    advice: 'Finish the inspection, and have it put right or replaced.',
   };
 }
 
