@@ -1,5 +1,8 @@
-import { and, desc, eq, exists, gt, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import { CLOCK_TOLERANCE_MS } from '@/domain/inspection-validity';
+import type { Timestamp } from '@/domain/record-types';
 
 import { getJobs } from './record-queries';
 import { jobListings } from './schema/state-tables';
@@ -7,7 +10,7 @@ import { parseSearchTerms } from './search-text';
 import type { SqlDatabase } from './sql-database';
 import type { JobCursor, JobFilter, JobListItem, JobPage } from './store-types';
 
-type FilterColumns = Record<'status' | 'inDateUntil' | 'searchText', SQLiteColumn>;
+type FilterColumns = Record<'status' | 'listedAt' | 'inDateUntil' | 'searchText', SQLiteColumn>;
 
 interface ListRow extends JobCursor {
   hasSupersededTags: boolean;
@@ -16,11 +19,16 @@ interface ListRow extends JobCursor {
 const successors = alias(jobListings, 'successors');
 const predecessors = alias(jobListings, 'predecessors');
 
+/** The inverse of `hasExpired`. A tag's `listedAt` is the time at which it was finalised. */
+function createInDateCondition(columns: FilterColumns, now: Timestamp): SQL | undefined {
+  return and(gt(columns.inDateUntil, now), lte(columns.listedAt, now + CLOCK_TOLERANCE_MS));
+}
+
 function createFilterCondition(columns: FilterColumns, filter: JobFilter): SQL | undefined {
   const terms = parseSearchTerms(filter.searchText);
   return and(
     filter.status === null ? undefined : eq(columns.status, filter.status),
-    filter.inDateAt === null ? undefined : gt(columns.inDateUntil, filter.inDateAt),
+    filter.inDateAt === null ? undefined : createInDateCondition(columns, filter.inDateAt),
     // Unlike LIKE, instr has no wildcards to escape.
     ...terms.map((term) => sql`instr(${columns.searchText}, ${term}) > 0`),
   );

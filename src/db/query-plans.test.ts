@@ -28,7 +28,7 @@ async function explainCall(call: StoreCall) {
 }
 
 describe('listJobs', () => {
-  it.each<Partial<JobFilter>>([{}, { searchText: 'unit 4' }, { status: 'Draft' }, { inDateAt: 1 }])(
+  it.each<Partial<JobFilter>>([{}, { searchText: 'unit 4' }, { status: 'Draft' }])(
     'scans only the covering index, with no full sort, for the filter %j',
     async (filter) => {
       const { steps } = await explainCall((store) =>
@@ -41,11 +41,11 @@ describe('listJobs', () => {
     },
   );
 
-  it('seeks to the cursor', async () => {
-    const cursor = { listedAt: 1, jobId: 'job-1' };
-    const { steps } = await explainCall((store) =>
-      store.listJobs({ filter: NO_FILTER, cursor, limit: 20 }),
-    );
+  it.each([
+    ['the cursor', NO_FILTER, { listedAt: 1, jobId: 'job-1' }],
+    ['inDateAt', { ...NO_FILTER, inDateAt: 1 }, null],
+  ])('seeks to %s in the covering index', async (_name, filter, cursor) => {
+    const { steps } = await explainCall((store) => store.listJobs({ filter, cursor, limit: 20 }));
 
     expect(steps[0]).toMatch(/^SEARCH job_listings USING COVERING INDEX job_listings_order_index/);
   });

@@ -21,7 +21,7 @@ export interface JobFilter {
    */
   searchText: string;
   status: JobStatus | null;
-  /** When set, only tags with `validUntil` after it and no `reinspectionOutcome` match. */
+  /** When set, only tags for which `getTagState` gives 'InDate' at that time match. */
   inDateAt: Timestamp | null;
 }
 

@@ -14,7 +14,7 @@ import type {
 const TOWER_VALIDITY_DAYS = 7;
 const SHIFT_HOURS = 12;
 /** One hour, which allows for a clock that is put back by hand in autumn. */
-const CLOCK_TOLERANCE_MS = 3_600_000;
+export const CLOCK_TOLERANCE_MS = 3_600_000;
 
 /** Why answers given earlier no longer describe the equipment. */
 export type OutdatedReason = 'HeightChanged' | 'FiguresChanged' | 'Expired';

@@ -2,6 +2,7 @@ import { listPhotoDraftFileNames, listRecordFileNames } from '@/db/file-referenc
 import { createJobListing, type JobListing } from '@/db/job-listing';
 import { parseSearchTerms } from '@/db/search-text';
 import type { JobCursor, JobFilter, JobListItem, JobPage } from '@/db/store-types';
+import { hasExpired } from '@/domain/inspection-validity';
 import type { EquipmentRecord, Job, JobRecord, PhotoDraft } from '@/domain/record-types';
 import type { Settings } from '@/domain/settings';
 
@@ -80,10 +81,14 @@ export function assertUniqueChildIds(data: MemoryData) {
   if (new Set(keys).size < keys.length) throw new Error('UNIQUE constraint failed for a child id');
 }
 
+function isInDate({ listedAt, inDateUntil }: JobListing, now: number) {
+  return inDateUntil !== null && !hasExpired({ startedAt: listedAt, validUntil: inDateUntil }, now);
+}
+
 function matchesFilter(listing: JobListing, { searchText, status, inDateAt }: JobFilter) {
   return (
     (status === null || listing.status === status) &&
-    (inDateAt === null || (listing.inDateUntil !== null && listing.inDateUntil > inDateAt)) &&
+    (inDateAt === null || isInDate(listing, inDateAt)) &&
     parseSearchTerms(searchText).every((term) => listing.searchText.includes(term))
   );
 }

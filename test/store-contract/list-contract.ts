@@ -2,6 +2,7 @@ import type { JobStore, Stores } from '@/db/store-types';
 
 import { findJobIds, getJobIds, NO_FILTER, saveTaggedJob } from './list-helpers';
 import { buildJob } from '../support/builders';
+import { HOUR_MS } from '../support/time-constants';
 
 export function describeListContract(openStores: () => Promise<Stores>) {
   let store: JobStore;
@@ -39,11 +40,23 @@ export function describeListContract(openStores: () => Promise<Stores>) {
   it('matches inDateAt only for unexpired tags without an outcome', async () => {
     const reinspectionOutcome = { result: 'Superseded', recordedAt: 1 } as const;
     await store.saveJob(buildJob());
-    await saveTaggedJob(store, 'valid', { validUntil: 101 });
-    await saveTaggedJob(store, 'expired', { validUntil: 100 });
-    await saveTaggedJob(store, 'superseded', { validUntil: 101, reinspectionOutcome });
+    await saveTaggedJob(store, 'valid', { finalisedAt: 0, validUntil: 101 });
+    await saveTaggedJob(store, 'expired', { finalisedAt: 0, validUntil: 100 });
+    await saveTaggedJob(store, 'superseded', {
+      finalisedAt: 0,
+      validUntil: 101,
+      reinspectionOutcome,
+    });
 
     expect(await findJobIds(store, { inDateAt: 100 })).toEqual(['valid']);
+  });
+
+  it('does not match inDateAt when the clock is over an hour before finalisedAt', async () => {
+    const validUntil = 12 * HOUR_MS;
+    await saveTaggedJob(store, 'tolerated', { finalisedAt: HOUR_MS, validUntil });
+    await saveTaggedJob(store, 'future', { finalisedAt: HOUR_MS + 1, validUntil });
+
+    expect(await findJobIds(store, { inDateAt: 0 })).toEqual(['tolerated']);
   });
 
   it('lists the Ready jobs of one method', async () => {
