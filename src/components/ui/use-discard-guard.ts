@@ -4,7 +4,7 @@ import { useRef } from 'react';
 
 import { useConfirm, type ConfirmOptions } from './DialogHost';
 
-const DISCARD_DIALOG: ConfirmOptions = {
+export const DISCARD_DIALOG: ConfirmOptions = {
   title: 'Discard changes?',
   message: 'What you have entered here has not been saved.',
   confirmLabel: 'Discard',

@@ -4,6 +4,7 @@ import { FLAG_STYLES } from '@/components/flag-styles';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useTabDiscardGuard } from '@/components/ui/TabDiscardGuard';
 import { getMethod } from '@/domain/catalogue';
 import type { MethodId } from '@/domain/catalogue-types';
 import { assessGround, getAllowablePressure } from '@/domain/ground-rules';
@@ -42,9 +43,14 @@ export function GroundCalculator({
   const method = getMethod(methods, methodId);
   const allowable_tm2 = getAllowablePressure({ surfaceId, hazards: record?.job.hazards ?? [] });
   const savedPad_mm = findLatestForMethod(record?.groundChecks ?? [], methodId)?.chosenPad_mm;
-  const padText = editedPadText ?? String(savedPad_mm ?? suggestPad(method, allowable_tm2));
+  const initialPad_mm = savedPad_mm ?? suggestPad(method, allowable_tm2);
+  const padText = editedPadText ?? String(initialPad_mm);
   const pad = parsePadInput(padText);
   const ground = assessGround({ method, allowable_tm2, chosenPad_mm: pad.ok ? pad.value : null });
+
+  const isEditable = record !== null && record.job.status !== 'Tagged';
+  const isPadChanged = !pad.ok || pad.value !== initialPad_mm;
+  useTabDiscardGuard(isEditable && (isPadChanged || surfaceId !== record.job.surfaceId));
 
   return (
     <Screen

@@ -165,6 +165,7 @@ describe('opening values', () => {
     await pressButton(/^Surface:/);
     await selectRadio('Concrete slab');
     await openTab('Set-Down');
+    await pressButton('Discard');
     await openMethod('Alloy tower (narrow)');
     await pressButton('Check Ground');
 
@@ -179,6 +180,7 @@ describe('opening values', () => {
     });
     await typeText(PAD_LABEL, '650');
     await openTab('Set-Down');
+    await pressButton('Discard');
     await createJob({ label: 'Bay 2' });
     await openTab('Ground');
 

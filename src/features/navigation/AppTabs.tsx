@@ -2,6 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useCallback, useState, type ReactNode } from 'react';
 
+import { TabGuardProvider } from '@/components/ui/TabDiscardGuard';
+
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { usePhotoRecovery } from './use-photo-recovery';
@@ -29,14 +31,16 @@ export function AppTabs(): ReactNode {
   usePhotoRecovery();
 
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ routeName, title, isPreloaded }) => (
-        <Tabs.Screen
-          key={routeName}
-          name={routeName}
-          options={{ title, lazy: !(isPreloaded && isPreloadDue) }}
-        />
-      ))}
-    </Tabs>
+    <TabGuardProvider>
+      <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ routeName, title, isPreloaded }) => (
+          <Tabs.Screen
+            key={routeName}
+            name={routeName}
+            options={{ title, lazy: !(isPreloaded && isPreloadDue) }}
+          />
+        ))}
+      </Tabs>
+    </TabGuardProvider>
   );
 }

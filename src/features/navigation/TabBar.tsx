@@ -4,7 +4,8 @@ import { use, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import { useTabGuard } from '@/components/ui/TabDiscardGuard';
 import { Text } from '@/components/ui/Text';
 
 import { TABS, type Tab } from './tabs';
@@ -50,11 +51,12 @@ interface TabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
 
 /** Renders only when the active tab changes. The router's own renders twice on every navigation. */
 export function TabBar({ navigation, activeRouteName }: TabBarProps): ReactNode {
+  const { leaveTab } = useTabGuard();
   const insets = useSafeAreaInsets();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function openTab(routeName: string): void {
-    navigation.navigate(routeName);
+    void leaveTab(() => navigation.navigate(routeName));
   }
 
   return (

@@ -14,6 +14,22 @@ it('opens each of the four tabs', async () => {
   }
 });
 
+it('marks only the active tab as selected', async () => {
+  await startApp();
+  await openTab('Tags');
+
+  expect(getButton('Tags tab')).toBeSelected();
+  expect(getButton('Set-Down tab')).not.toBeSelected();
+});
+
+it('preloads the rows of Tags, hidden from screen readers', async () => {
+  await startAppWithJob();
+  const rowLabel = /^Unit 4 soffit, .*Draft/;
+
+  expect(screen.getAllByLabelText(rowLabel, { includeHiddenElements: true })).toHaveLength(1);
+  expect(screen.queryByLabelText(rowLabel)).not.toBeOnTheScreen();
+});
+
 it.each(['/unknown/path', '/method/crane', '/equipment/crane'])(
   'opens Set-Down for %s',
   async (url) => {
