@@ -52,9 +52,11 @@ function listRisks({ summary, inspection, laterFailures }: ReportSubject): strin
   ];
 }
 
-function formatValidity({ state, inspection }: ReportSubject): string {
-  if (state === 'DoNotUse') return 'Not valid: it failed';
-  if (state === 'Superseded') return 'Not valid: a newer tag replaces it';
+function formatValidity({ state, inspection, withdrawnAt }: ReportSubject): string {
+  const prefix =
+    withdrawnAt === null ? 'Not valid' : `Not valid since ${formatDateTime(withdrawnAt)}`;
+  if (state === 'DoNotUse') return `${prefix}: it failed`;
+  if (state === 'Superseded') return `${prefix}: a newer tag replaces it`;
   return formatDateTime(inspection.validUntil);
 }
 

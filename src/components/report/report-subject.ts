@@ -20,6 +20,7 @@ export function getTagSubject(record: JobRecord, rules: RuleContext): ReportSubj
     summary: getTagSummary(tag),
     inspection: tag.setDownSnapshot.inspection,
     laterFailures: listReinspectionFailures(tag),
+    withdrawnAt: tag.reinspectionOutcome?.recordedAt ?? null,
   };
 }
 
@@ -40,5 +41,6 @@ export function getFailureSubject(
     summary: summariseSetDown({ ...record, job, inspections }, inspection.methodId, rules.methods),
     inspection,
     laterFailures: [],
+    withdrawnAt: null,
   };
 }

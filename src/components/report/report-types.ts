@@ -16,6 +16,8 @@ export interface ReportSubject {
   inspection: Inspection;
   /** The answers that failed a later re-inspection of the tag. */
   laterFailures: InspectionAnswer[];
+  /** When a re-inspection failed or replaced the tag. null if none has. */
+  withdrawnAt: Timestamp | null;
 }
 
 export interface ReportPhoto {
