@@ -49,7 +49,7 @@ export const RankedRow = memo(function RankedRow({
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(getMethodRoute(method.id))}
       className={clsx(
-        'min-h-16 flex-row items-center gap-1.5 border-t border-divider py-2.5 pl-1.5 pr-2.5 active:bg-primary/10',
+        'min-h-16 flex-row items-center gap-1.5 border-t border-divider py-2 pl-1.5 pr-2.5 active:bg-primary/10',
         isChosen ? 'bg-accentFill/10' : 'bg-accentFill/0',
       )}
     >
@@ -63,15 +63,21 @@ export const RankedRow = memo(function RankedRow({
             {marker}
           </Text>
         )}
-        <Text variant="strong" tone={tone} className={clsx(isExcluded && 'line-through')}>
-          {method.name}
-        </Text>
+        <View className="flex-row items-center gap-1.5">
+          <Text
+            variant="strong"
+            tone={tone}
+            className={clsx('flex-1', isExcluded && 'line-through')}
+          >
+            {method.name}
+          </Text>
+          {!isNarrow && flagPill}
+        </View>
         <Text variant="small" tone="muted">
           {reason}
         </Text>
         {isNarrow && <View className="mt-1 flex-row">{flagPill}</View>}
       </View>
-      {!isNarrow && flagPill}
     </Pressable>
   );
 });
