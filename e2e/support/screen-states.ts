@@ -13,6 +13,14 @@ const SAMPLES = 'sample=12';
 const SET_DOWN = `/?${SAMPLES}`;
 const TOWER_JOB = `jobId=sample-2&methodId=tower_narrow&${SAMPLES}`;
 const SETTLE_TIME_MS = 500;
+const OWN_TOWER = {
+  'Equipment ID': 'TW-01',
+  'Working height': '8.2',
+  'Own mass': '160',
+  'Rated load': '275',
+  'Base width': '0.85',
+  'Base length': '1.8',
+};
 
 async function typeHeight(app: AppDriver, text: string) {
   await app.getField('Working height in metres').fill(text);
@@ -138,6 +146,14 @@ const SELECTION_STATES: Record<string, ScreenState> = {
     prepare: (app) => app.getField('Pad size in millimetres').fill('42'),
     text: 'or 0 for no pad',
   },
+  'ground-discard': {
+    url: `/ground?methodId=boom_lift&${SAMPLES}`,
+    prepare: async (app) => {
+      await app.pressButton('Increase pad size');
+      await app.openTab('Tags');
+    },
+    text: 'Discard changes?',
+  },
   'ground-unsuitable-method': {
     url: `/ground?methodId=step_ladder&${SAMPLES}`,
     text: 'Not for this job',
@@ -183,6 +199,17 @@ const CHECK_STATES: Record<string, ScreenState> = {
     url: `/inspection?jobId=sample-2&methodId=leaning_ladder&${SAMPLES}`,
     prepare: (app) => app.getField('Equipment ID').fill('LD-07'),
     text: 'It failed its last inspection',
+  },
+  'inspection-other-equipment': {
+    url: `/equipment/tower_narrow?${SAMPLES}`,
+    prepare: async (app) => {
+      for (const [label, text] of Object.entries(OWN_TOWER)) await app.getField(label).fill(text);
+      await app.pressButton('Save');
+      await app.openMethod('Alloy tower (narrow)');
+      await app.pressButton('Inspect');
+      await app.getField('Equipment ID').fill('TW-02');
+    },
+    text: 'This job uses the figures of TW-01',
   },
   'inspection-passed': {
     url: `/inspection?jobId=sample-7&methodId=low_level_platform&${SAMPLES}`,

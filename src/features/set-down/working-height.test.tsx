@@ -22,16 +22,18 @@ import { getOnlyRecord } from '../../../test/support/stored-records';
 const HEIGHT_LABEL = 'Working height in metres';
 
 /** One event of a drag. `fireGestureHandler` always ends the gesture, so it cannot pause one. */
-async function sendRuleEvent(height_m, stateChange) {
+function emitRuleEvent(height_m, stateChange) {
   const eventName = stateChange ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
-  await act(async () => {
-    DeviceEventEmitter.emit(eventName, {
-      handlerTag: getByGestureTestId('height-rule-pan').handlerTag,
-      absoluteY: convertHeightToY(height_m),
-      state: State.ACTIVE,
-      ...stateChange,
-    });
+  DeviceEventEmitter.emit(eventName, {
+    handlerTag: getByGestureTestId('height-rule-pan').handlerTag,
+    absoluteY: convertHeightToY(height_m),
+    state: State.ACTIVE,
+    ...stateChange,
   });
+}
+
+async function sendRuleEvent(height_m, stateChange) {
+  await act(async () => emitRuleEvent(height_m, stateChange));
   await waitUntilIdle();
 }
 
@@ -63,6 +65,17 @@ describe('dragging the rule', () => {
     expect(listRankedRows()[0].name).toBe('Alloy tower (narrow)');
     expect(screen.getByLabelText(HEIGHT_LABEL)).toHaveDisplayValue('9.0');
     expect(await getStoredHeight(device)).toBe(2.8);
+  });
+
+  it('acts on only the last of the steps that queue up while JavaScript is busy', async () => {
+    const device = await startAppWithJob();
+    await beginDrag(2.8);
+    const playFeedback = jest.spyOn(device.services.haptics, 'playFeedback');
+    await act(async () => [4, 5, 9].forEach((height_m) => emitRuleEvent(height_m)));
+    await waitUntilIdle();
+
+    expect(playFeedback).toHaveBeenCalledTimes(1);
+    expect(screen.getByLabelText(HEIGHT_LABEL)).toHaveDisplayValue('9.0');
   });
 
   it('writes height_m once, on release', async () => {
