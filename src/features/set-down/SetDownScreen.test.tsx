@@ -31,6 +31,13 @@ describe('states', () => {
     expect(getButton('New Job')).toBeVisible();
   });
 
+  it('returns to "Start a job" when the ranked job is deleted', async () => {
+    await startAppWithJob(READY_JOB);
+    for (const name of [/^Tag step/, 'Delete', 'Delete job']) await pressButton(name);
+
+    expect(screen.getByText('Start a job')).toBeVisible();
+  });
+
   it('shows the excluding hazard as the reason of an excluded row', async () => {
     await startAppWithJob({ job: { hazards: ['live_doorway'], height_m: 5 } });
 
