@@ -55,6 +55,7 @@ test('check 12, offline: checks 2 to 10 pass with the network cut, and make no r
     await app.selectRadio('Trench edge');
     await expect(app.getText(/^Minimum pad800 mm$/)).toBeVisible();
     await app.openTab('Set-Down');
+    await app.pressButton('Discard');
   });
 
   await test.step('fail an inspection, then pass the next best method', async () => {
