@@ -38,14 +38,12 @@ function getAppearance({ excluded, flag }: Verdict): BarAppearance {
 
 interface ReachBarProps {
   method: AccessMethod;
-  isVisible: boolean;
   centerX: number;
   columnWidth: number;
 }
 
 export const ReachBar = memo(function ReachBar({
   method,
-  isVisible,
   centerX,
   columnWidth,
 }: ReachBarProps): ReactNode {
@@ -72,7 +70,6 @@ export const ReachBar = memo(function ReachBar({
   return (
     <G
       transform={`translate(${centerX} 0)`}
-      opacity={isVisible ? 1 : 0}
       fill={getFillColor(palette, tone)}
       fillOpacity={fillOpacity}
       stroke={palette[tone]}

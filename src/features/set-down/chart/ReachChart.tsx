@@ -79,15 +79,17 @@ export function ReachChart({ taskFilter, isReadOnly }: ReachChartProps): ReactNo
         {size && (
           <Svg aria-hidden width={size.width} height={CHART_HEIGHT}>
             <Gridlines right={plotRight} />
-            {columns.map((method, index) => (
-              <ReachBar
-                key={method.id}
-                method={method}
-                isVisible={isMethodVisible(method, taskFilter)}
-                centerX={PLOT_LEFT + (index + 0.5) * columnWidth}
-                columnWidth={columnWidth}
-              />
-            ))}
+            {columns.map(
+              (method, index) =>
+                isMethodVisible(method, taskFilter) && (
+                  <ReachBar
+                    key={method.id}
+                    method={method}
+                    centerX={PLOT_LEFT + (index + 0.5) * columnWidth}
+                    columnWidth={columnWidth}
+                  />
+                ),
+            )}
           </Svg>
         )}
         <HeightRule isReadOnly={isReadOnly} />
