@@ -2,6 +2,11 @@ import type { Palette } from './tokens';
 
 type ColorToken = keyof Palette;
 
+interface SurfaceColors {
+  backgroundColor: string;
+  borderColor: string;
+}
+
 export const TINT_FILL_ALPHA = 0.14;
 const TINT_BORDER_ALPHA = 0.4;
 
@@ -23,10 +28,7 @@ export function getFillColor(palette: Palette, token: ColorToken): string {
 }
 
 /** The fill is blended on to the card colour: on iOS, Paper would paint a translucent one twice. */
-export function getTintStyle(
-  palette: Palette,
-  token: ColorToken,
-): { backgroundColor: string; borderColor: string } {
+export function getTintStyle(palette: Palette, token: ColorToken): SurfaceColors {
   const cardChannels = parseChannels(palette.card);
   const fillChannels = parseChannels(getFillColor(palette, token)).map((channel, index) =>
     Math.round(channel * TINT_FILL_ALPHA + (cardChannels[index] ?? 0) * (1 - TINT_FILL_ALPHA)),
@@ -35,4 +37,11 @@ export function getTintStyle(
     backgroundColor: `rgb(${fillChannels.join(', ')})`,
     borderColor: `rgba(${parseChannels(palette[token]).join(', ')}, ${TINT_BORDER_ALPHA})`,
   };
+}
+
+/** For a chip or a tile that can be selected. */
+export function getChoiceStyle(palette: Palette, isSelected: boolean): SurfaceColors {
+  return isSelected
+    ? getTintStyle(palette, 'accent')
+    : { backgroundColor: palette.card, borderColor: palette.border };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
-import { getTintStyle } from '@/theme/color';
+import { getChoiceStyle } from '@/theme/color';
 import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
@@ -25,9 +25,6 @@ function renderCheckIcon(): ReactNode {
 
 export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   const palette = usePalette();
-  const surfaceColors = isSelected
-    ? getTintStyle(palette, 'accent')
-    : { backgroundColor: palette.card, borderColor: palette.border };
   return (
     <PaperChip
       mode="outlined"
@@ -37,7 +34,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
       icon={isSelected ? renderCheckIcon : undefined}
       onPress={() => onPress()}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      style={[styles.surface, surfaceColors]}
+      style={[styles.surface, getChoiceStyle(palette, isSelected)]}
       textStyle={[
         styles.label,
         isSelected

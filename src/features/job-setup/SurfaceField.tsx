@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SURFACES } from '@/domain/catalogue';
 import type { Surface } from '@/domain/catalogue-types';
 import { formatPressure } from '@/domain/format';
-import { getTintStyle } from '@/theme/color';
+import { getChoiceStyle } from '@/theme/color';
 import { usePalette } from '@/theme/ThemeProvider';
 import { RADII } from '@/theme/tokens';
 
@@ -24,9 +24,6 @@ interface SurfaceTileProps {
 
 function SurfaceTile({ surface, isSelected, onSelect }: SurfaceTileProps): ReactNode {
   const palette = usePalette();
-  const colors = isSelected
-    ? getTintStyle(palette, 'accent')
-    : { backgroundColor: palette.card, borderColor: palette.border };
   return (
     <Touchable
       role="radio"
@@ -38,7 +35,7 @@ function SurfaceTile({ surface, isSelected, onSelect }: SurfaceTileProps): React
         flexBasis: '40%',
         borderWidth: 1,
         borderRadius: RADII.control,
-        ...colors,
+        ...getChoiceStyle(palette, isSelected),
       }}
       className="grow justify-between gap-0.5 px-3 py-2.5"
     >
