@@ -49,7 +49,7 @@ interface TabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
   activeRouteName: string | undefined;
 }
 
-/** Renders only when the active tab changes. The router's own renders twice on every navigation. */
+/** Replaces the router's tab bar, which renders every tab again on each navigation. */
 export function TabBar({ navigation, activeRouteName }: TabBarProps): ReactNode {
   const { leaveTab } = useTabGuard();
   const insets = useSafeAreaInsets();

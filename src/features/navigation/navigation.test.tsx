@@ -22,12 +22,20 @@ it('marks only the active tab as selected', async () => {
   expect(getButton('Set-Down tab')).not.toBeSelected();
 });
 
-it('preloads the rows of Tags, hidden from screen readers', async () => {
-  await startAppWithJob();
+describe('before Tags is opened', () => {
   const rowLabel = /^Unit 4 soffit, .*Draft/;
 
-  expect(screen.getAllByLabelText(rowLabel, { includeHiddenElements: true })).toHaveLength(1);
-  expect(screen.queryByLabelText(rowLabel)).not.toBeOnTheScreen();
+  it('mounts its rows', async () => {
+    await startAppWithJob();
+
+    expect(screen.getAllByLabelText(rowLabel, { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it('hides its rows from screen readers', async () => {
+    await startAppWithJob();
+
+    expect(screen.queryByLabelText(rowLabel)).not.toBeOnTheScreen();
+  });
 });
 
 it.each(['/unknown/path', '/method/crane', '/equipment/crane'])(

@@ -24,5 +24,11 @@ it('flags the row Not Suitable while the notice says "Do not use"', async () => 
     flag: 'Not Suitable',
     details: 'An item failed: do not use',
   });
+});
+
+it('keeps the flag of another method after a Fail answer', async () => {
+  const [{ id }] = getChecklist('podium');
+  await startAppWithJob({ inspectionDrafts: [buildInspectionDraft({ values: { [id]: 'Fail' } })] });
+
   expect(getRankedRow('Low-level platform')?.flag).toBe('Go');
 });

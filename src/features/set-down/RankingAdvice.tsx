@@ -16,7 +16,9 @@ function selectNoMethodMessage(state: AppState): string | null {
 
 export function RankingAdvice(): ReactNode {
   const noMethodMessage = useAppState(selectNoMethodMessage);
-  const isLow = useAppState((state) => isReachableFromGround(selectRankedHeight(state)));
+  const isWithinGroundReach = useAppState((state) =>
+    isReachableFromGround(selectRankedHeight(state)),
+  );
   return (
     <>
       {noMethodMessage !== null && (
@@ -27,7 +29,9 @@ export function RankingAdvice(): ReactNode {
           message={noMethodMessage}
         />
       )}
-      {isLow && <Notice tone="muted" icon={InfoIcon} message="Can you do this from the ground?" />}
+      {isWithinGroundReach && (
+        <Notice tone="muted" icon={InfoIcon} message="Can you do this from the ground?" />
+      )}
     </>
   );
 }
